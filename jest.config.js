@@ -1,0 +1,5 @@
+module.exports = {
+  projects: [
+    { displayName: 'logic', testEnvironment: 'node', testMatch: ['<rootDir>/**/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,43 @@
+import { proxy, ref } from 'valtio';
+import type { Device } from '../device/device';
+import type { Member } from '../domain/member';
+import { defaultSettings, type Settings } from '../domain/settings';
+import type { RotationTable } from '../domain/table';
+
+/** Where "Now and next" stands in one table, and whom a parent follows there. */
+export type Bookmark = Readonly<{ turn: number; memberId?: string }>;
+
+/** A table's earlier values, oldest first, and its undone ones, next to redo first. */
+export type History = Readonly<{
+  past: readonly RotationTable[];
+  future: readonly RotationTable[];
+}>;
+
+/**
+ * Each field holds an immutable value and is replaced whole. Wrap new values in `ref`, or valtio
+ * proxies every slot of every table.
+ */
+export type Store = {
+  loaded: boolean;
+  members: readonly Member[];
+  tables: readonly RotationTable[];
+  settings: Settings;
+  /** By table id. Saved on this phone, and never exported. */
+  bookmarks: Readonly<Record<string, Bookmark>>;
+  /** By table id. Not saved. */
+  histories: Readonly<Record<string, History>>;
+};
+
+/** What every action works on. */
+export type App = Readonly<{ store: Store; device: Device }>;
+
+export function createStore(device: Device): Store {
+  return proxy<Store>({
+    loaded: true,
+    members: ref([]),
+    tables: ref([]),
+    settings: ref(defaultSettings(device.language())),
+    bookmarks: ref({}),
+    histories: ref({}),
+  });
+}
