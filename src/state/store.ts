@@ -23,9 +23,9 @@ export type Store = {
   tables: readonly RotationTable[];
   settings: Settings;
   /** By table id. Saved on this phone, and never exported. */
-  bookmarks: Readonly<Record<string, Bookmark>>;
+  bookmarks: ReadonlyMap<string, Bookmark>;
   /** By table id. Not saved. */
-  histories: Readonly<Record<string, History>>;
+  histories: ReadonlyMap<string, History>;
 };
 
 /** What every action works on. */
@@ -37,7 +37,7 @@ export function createStore(device: Device): Store {
     members: ref([]),
     tables: ref([]),
     settings: ref(defaultSettings(device.language())),
-    bookmarks: ref({}),
-    histories: ref({}),
+    bookmarks: ref(new Map()),
+    histories: ref(new Map()),
   });
 }

@@ -11,7 +11,7 @@ export function findTable(store: Pick<Store, 'tables'>, id: string): RotationTab
 }
 
 export function historyOf(store: Pick<Store, 'histories'>, id: string): History {
-  return store.histories[id] ?? NO_HISTORY;
+  return store.histories.get(id) ?? NO_HISTORY;
 }
 
 export function hasRoomForTable(store: Pick<Store, 'tables'>): boolean {
@@ -60,9 +60,9 @@ export function deleteTable({ store }: App, id: string): void {
 function moveTo({ store, device }: App, table: RotationTable, history: History): void {
   const changed = { ...table, updatedAt: device.now().toISOString() };
   store.tables = ref(store.tables.map((other) => (other.id === table.id ? changed : other)));
-  store.histories = ref({ ...store.histories, [table.id]: history });
+  store.histories = ref(new Map(store.histories).set(table.id, history));
 }
 
-function without<T>(record: Readonly<Record<string, T>>, key: string): Record<string, T> {
-  return Object.fromEntries(Object.entries(record).filter(([other]) => other !== key));
+function without<T>(map: ReadonlyMap<string, T>, key: string): Map<string, T> {
+  return new Map([...map].filter(([other]) => other !== key));
 }
