@@ -1,0 +1,83 @@
+import { refreshBalance } from './fair-share';
+import { toPerson, type Member, type Person } from './member';
+import type { RotationTable, RuleSet } from './table';
+
+/** The part of a table that can change without making its turns anew. */
+export type TableDetails = Pick<RotationTable, 'title' | 'eventDate' | 'timing'>;
+
+/** What is on this phone today. */
+type Group = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
+
+const FIRST_RULES: RuleSet = {
+  turnCount: 12,
+  required: { bell: 2, drum: 2, largeDrum: 1 },
+  minRest: 1,
+  maxConsecutive: 2,
+  memberIds: [],
+  forbiddenPairs: [],
+};
+
+/** A table that is yet to be set up. It gets its id and its dates when it is stored. */
+export function blankTable(group: Group): RotationTable {
+  return {
+    id: '',
+    title: '',
+    eventDate: null,
+    rules: startingRules(group),
+    turns: [],
+    memberSnapshot: [],
+    source: 'local',
+    state: 'generated',
+    createdAt: '',
+    updatedAt: '',
+  };
+}
+
+/** Absences and balancing belong to one day, so they aren't carried on. */
+function startingRules({ members, tables }: Group): RuleSet {
+  const { turnCount, required, minRest, maxConsecutive, forbiddenPairs } =
+    newestLocalTable(tables)?.rules ?? FIRST_RULES;
+  const listed = new Set(members.map(({ id }) => id));
+  return {
+    turnCount,
+    required,
+    minRest,
+    maxConsecutive,
+    memberIds: members.filter(({ inactive }) => !inactive).map(({ id }) => id),
+    forbiddenPairs: forbiddenPairs.filter((pair) => pair.every((id) => listed.has(id))),
+  };
+}
+
+function newestLocalTable(tables: readonly RotationTable[]): RotationTable | undefined {
+  let newest: RotationTable | undefined;
+  for (const table of tables) {
+    if (table.source === 'local' && table.createdAt >= (newest?.createdAt ?? '')) newest = table;
+  }
+  return newest;
+}
+
+/** Everyone who may take part. An imported table's people were never in this phone's list. */
+export function candidatesFor(
+  table: RotationTable,
+  members: readonly Member[],
+): readonly (Person & Pick<Member, 'inactive'>)[] {
+  return table.source === 'local' ? members : table.memberSnapshot;
+}
+
+/** What the assigner is given: `table` with its people and its balanced tables as they are today. */
+export function toDraft(table: RotationTable, { members, tables }: Group): RotationTable {
+  const { rules } = table;
+  const chosen = new Set(rules.memberIds);
+  const people = candidatesFor(table, members).filter(({ id }) => chosen.has(id));
+  const remaining = new Set(people.map(({ id }) => id));
+  return {
+    ...table,
+    memberSnapshot: people.map(toPerson),
+    rules: {
+      ...rules,
+      memberIds: [...remaining],
+      absences: rules.absences?.filter(({ memberId }) => remaining.has(memberId)),
+      balanceWith: rules.balanceWith && refreshBalance(rules.balanceWith, tables),
+    },
+  };
+}
