@@ -1,0 +1,65 @@
+import { clearSlot, slotAt } from './edits';
+import { fairShare, talliesElsewhere, toBalancedTable } from './fair-share';
+import { peopleOf } from './line-up';
+import type { Person } from './member';
+import { toPlayers } from './players';
+import { brokenRules, isInTurn, type RuleName } from './rules';
+import type { RotationTable, SlotAddress } from './table';
+
+/** Someone who could be put in a slot, with all that speaks for and against it. */
+export type Candidate = Person &
+  Readonly<{
+    /** The turns that they play now. */
+    turns: readonly number[];
+    /** Picking them makes them change places with the slot's occupant. */
+    inTurn: boolean;
+    broken: readonly RuleName[];
+  }>;
+
+export function isEligible({ inTurn, broken }: Candidate): boolean {
+  return !inTurn && broken.length === 0;
+}
+
+/**
+ * Everyone but the slot's occupant. The eligible come first, then those with the least against
+ * them, and among equals whoever is furthest below a fair share.
+ */
+export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candidate[] {
+  const slot = slotAt(table, at);
+  if (!slot) return [];
+  // The occupant makes way, so they keep nobody out of the turn.
+  const players = toPlayers(table.memberSnapshot, table.rules, clearSlot(table, at).turns);
+  const candidates = peopleOf(table).flatMap((person) => {
+    const player = players.get(person.id);
+    if (!player || person.id === slot.memberId) return [];
+    return {
+      ...person,
+      turns: player.roleIn.flatMap((role, turn) => (role ? turn : [])),
+      inTurn: isInTurn(player, at.turn),
+      broken: brokenRules(player, at.turn, slot.role, table.rules),
+    };
+  });
+  const surplus = turnsAboveShare(table);
+  return candidates.sort(
+    (a, b) => objections(a) - objections(b) || (surplus.get(a.id) ?? 0) - (surplus.get(b.id) ?? 0),
+  );
+}
+
+/** Changing places counts for less than any broken rule. */
+function objections({ inTurn, broken }: Candidate): number {
+  return broken.length + (inTurn ? 0.5 : 0);
+}
+
+/** By member id, over this table and those that it is balanced with. */
+function turnsAboveShare(table: RotationTable): Map<string, number> {
+  const everywhere = talliesElsewhere([...(table.rules.balanceWith ?? []), toBalancedTable(table)]);
+  const tallies = table.rules.memberIds.flatMap((id) => everywhere.get(id) ?? []);
+  const filled = tallies.reduce((sum, { played }) => sum + played, 0);
+  const everyonePresent = tallies.reduce((sum, { present }) => sum + present, 0);
+  return new Map(
+    tallies.map(({ memberId, played, present }) => [
+      memberId,
+      played - fairShare(filled, present, everyonePresent),
+    ]),
+  );
+}
