@@ -1,0 +1,1 @@
+export { TableListScreen as default } from '../../screens/table-list/table-list-screen';

@@ -1,0 +1,1 @@
+export { MemberListScreen as default } from '../../screens/member-list/member-list-screen';

@@ -1,0 +1,1 @@
+export { SchoolYearScreen as default } from '../../screens/school-year/school-year-screen';

@@ -1,0 +1,1 @@
+export { NewTableScreen as default } from '../../screens/rule-setup/new-table-screen';

@@ -1,0 +1,26 @@
+import type { en } from './en';
+import { common } from './ja/common';
+import { data } from './ja/data';
+import { day } from './ja/day';
+import { members } from './ja/members';
+import { overview } from './ja/overview';
+import { roster } from './ja/roster';
+import { setup } from './ja/setup';
+import { share } from './ja/share';
+import { statistics } from './ja/statistics';
+import { table } from './ja/table';
+import { tableList } from './ja/table-list';
+
+export const ja: typeof en = {
+  common,
+  data,
+  day,
+  members,
+  overview,
+  roster,
+  setup,
+  share,
+  statistics,
+  table,
+  tableList,
+};

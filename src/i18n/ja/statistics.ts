@@ -1,0 +1,3 @@
+import type { statistics as en } from '../en/statistics';
+
+export const statistics: typeof en = {};

@@ -1,0 +1,3 @@
+import type { tableList as en } from '../en/table-list';
+
+export const tableList: typeof en = {};

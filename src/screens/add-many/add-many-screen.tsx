@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function AddManyScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

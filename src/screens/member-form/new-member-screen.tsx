@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function NewMemberScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from '../../state/app-context';
+import { ThemeProvider } from '../../ui/theme-provider';
+import { CloseButton } from './close-button';
+
+const SHEET = { presentation: 'modal', headerLeft: () => <CloseButton /> } as const;
+
+/** Since iOS 26 a swipe anywhere goes back, which would take the swipes meant for the content. */
+const SWIPES_SIDEWAYS = { fullScreenGestureEnabled: false };
+
+export function RootLayout() {
+  const { loaded } = useStore();
+  // The router keeps the splash screen up until a navigator is drawn.
+  if (!loaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <Stack
+            screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerShadowVisible: false }}
+          >
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            <Stack.Screen name="import" options={SHEET} />
+            <Stack.Screen name="members/new" options={SHEET} />
+            <Stack.Screen name="members/[id]" options={SHEET} />
+            <Stack.Screen name="tables/[id]/share" options={SHEET} />
+            <Stack.Screen name="tables/[id]/index" options={SWIPES_SIDEWAYS} />
+            <Stack.Screen name="tables/[id]/edit" options={SWIPES_SIDEWAYS} />
+            <Stack.Screen name="tables/[id]/overview" options={SWIPES_SIDEWAYS} />
+          </Stack>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

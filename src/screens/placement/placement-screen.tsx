@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function PlacementScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

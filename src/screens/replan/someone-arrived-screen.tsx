@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function SomeoneArrivedScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

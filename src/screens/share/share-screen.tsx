@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function ShareScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function TableDetailScreen() {
+  return <Screen title="PLACEHOLDER">{null}</Screen>;
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from './layout';
+import { Text } from './text';
+import { BORDER, RADIUS, SPACE } from './theme';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+type Props = {
+  label: string;
+  /** A radio is one of several, a checkbox any of several. */
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress(): void;
+  leading?: ReactNode;
+};
+
+export function Chip({ label, role, checked, onPress, leading }: Props) {
+  const { colors } = useTheme();
+  const look = checked
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.surface, borderColor: colors.line };
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.chip, look]}
+    >
+      {leading}
+      <Text variant="label" color={checked ? 'onAccent' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type ChoiceProps<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Value[];
+  labelOf(option: Value): string;
+  value: Value | null;
+  onChange(value: Value): void;
+};
+
+/** One choice among a few, all in view. */
+export function ChoiceChips<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  return (
+    <Row wraps role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={labelOf(option)}
+          checked={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.control,
+    borderWidth: BORDER.thin,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Lanterns } from './lanterns';
+import { Column } from './layout';
+import { Text } from './text';
+import { SPACE } from './theme';
+
+type Props = {
+  title: string;
+  message?: string;
+  /** What to do next: usually a button. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ title, message, children }: Props) {
+  return (
+    <Column gap="m" style={styles.centre}>
+      <Lanterns />
+      <Text role="heading" variant="title" centered>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" centered>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.l },
+});

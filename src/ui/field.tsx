@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { BORDER, RADIUS, SIZE, SPACE, type Colors } from './theme';
+import { useAnnouncement } from './use-announcement';
+import { useTheme } from './use-theme';
+
+export type FieldWords = { label: string; hint?: string; error?: string };
+
+/** A label above a control, and its hint or error below. */
+export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }) {
+  return (
+    <Column>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {hint && !error ? (
+        <Text variant="detail" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function FieldError({ error }: { error?: string }) {
+  useAnnouncement(error);
+  if (!error) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="problem" color="problem" size={SIZE.smallIcon} />
+      <Text variant="label" color="problem">
+        {error}
+      </Text>
+    </Row>
+  );
+}
+
+/** The outline around something typed or picked. */
+export function InputBox({
+  edge = 'outline',
+  children,
+}: {
+  edge?: keyof Colors;
+  children: ReactNode;
+}) {
+  const { colors } = useTheme();
+  return (
+    <Row style={[styles.box, { backgroundColor: colors.surface, borderColor: colors[edge] }]}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingLeft: SPACE.m, borderRadius: RADIUS.control, borderWidth: BORDER.thin },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Column } from './layout';
+import { BORDER, SIZE, SPACE } from './theme';
+import { useTheme } from './use-theme';
+
+export type FrameProps = {
+  /** Pass false when the content scrolls itself, as a `List` does. It then gets no margins. */
+  scrolls?: boolean;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+type Props = FrameProps & {
+  /** The height of the home bar, if the frame reaches under it. */
+  bottomInset: number;
+  /** The height of what lies between the frame and the bottom of the display. */
+  bottomGap?: number;
+};
+
+/** The body and footer of a screen or a sheet. */
+export function Frame({ scrolls = true, footer, bottomInset, bottomGap = 0, children }: Props) {
+  const { colors } = useTheme();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.fills, { paddingBottom: bottomInset }]}>
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SIZE.target}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.body]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fills}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset + bottomGap }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footerEdge,
+            { backgroundColor: colors.background, borderColor: colors.line },
+          ]}
+        >
+          <Column style={[styles.column, styles.footer]}>{footer}</Column>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fills: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  body: { flexGrow: 1, padding: SPACE.l, gap: SPACE.l },
+  footerEdge: { borderTopWidth: BORDER.thin },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+});

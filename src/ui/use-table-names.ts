@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+import type { RotationTable } from '../domain/table';
+import { tableNames, type TableNames } from '../i18n/table-names';
+import { useStore } from '../state/app-context';
+import { useStrings } from './use-strings';
+
+export function useTableNames(table: RotationTable): TableNames {
+  const { members } = useStore();
+  const t = useStrings();
+  return useMemo(() => tableNames(table, members, t), [table, members, t]);
+}
