@@ -15,8 +15,9 @@ const lacksSkill: Rule = (player, _turn, role) => !player.canPlay[role];
 const isAway: Rule = (player, turn) => player.awayIn[turn] === true;
 
 const needsRest: Rule = ({ roleIn }, turn, _role, { minRest }) => {
-  for (let gap = 1; gap <= minRest; gap++) {
-    if ((gap <= turn && roleIn[turn - gap]) || roleIn[turn + gap]) return true;
+  const first = turn > minRest ? turn - minRest : 0;
+  for (let near = first; near <= turn + minRest && near < roleIn.length; near++) {
+    if (roleIn[near] && near !== turn) return true;
   }
   return false;
 };
@@ -25,12 +26,14 @@ const playsTooLong: Rule = ({ roleIn }, turn, _role, { minRest, maxConsecutive }
   if (minRest > 0) return false;
   let run = 1;
   for (let before = turn - 1; before >= 0 && roleIn[before]; before--) run++;
-  for (let after = turn + 1; roleIn[after]; after++) run++;
+  for (let after = turn + 1; after < roleIn.length && roleIn[after]; after++) run++;
   return run > maxConsecutive;
 };
 
-const isKeptApart: Rule = (player, turn) =>
-  player.keptApartFrom.some((other) => other.roleIn[turn]);
+const isKeptApart: Rule = ({ keptApartFrom }, turn) => {
+  for (const other of keptApartFrom) if (other.roleIn[turn]) return true;
+  return false;
+};
 
 /** The rules that the assigner never breaks, and that the organiser may break on purpose. */
 const RULES = { lacksSkill, isAway, needsRest, playsTooLong, isKeptApart };
@@ -48,6 +51,35 @@ export function isInTurn(player: Player, turn: number): boolean {
   return player.roleIn[turn] !== null;
 }
 
+/** The search asks this at every step, so it names each rule rather than list the broken ones. */
 export function mayPlay(player: Player, turn: number, role: Role, rest: RestRules): boolean {
-  return !isInTurn(player, turn) && brokenRules(player, turn, role, rest).length === 0;
+  return !(
+    isInTurn(player, turn) ||
+    needsRest(player, turn, role, rest) ||
+    playsTooLong(player, turn, role, rest) ||
+    isAway(player, turn, role, rest) ||
+    lacksSkill(player, turn, role, rest) ||
+    isKeptApart(player, turn, role, rest)
+  );
+}
+
+/** The hardest that anyone may work: `stint` turns in a row, then `pause` turns off, and again. */
+export function hardestPace({ minRest, maxConsecutive }: RestRules) {
+  return minRest > 0 ? { stint: 1, pause: minRest } : { stint: maxConsecutive, pause: 1 };
+}
+
+/** The most turns that rest and absences let someone play, wherever they are placed now. */
+export function mostTurns({ awayIn }: Pick<Player, 'awayIn'>, rest: RestRules): number {
+  const { stint, pause } = hardestPace(rest);
+  let most = 0;
+  let run = 0;
+  for (let turn = 0; turn < awayIn.length; turn++) {
+    run = awayIn[turn] ? 0 : run + 1;
+    if (run > 0) most++;
+    if (run === stint) {
+      run = 0;
+      turn += pause;
+    }
+  }
+  return most;
 }
