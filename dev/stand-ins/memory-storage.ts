@@ -26,13 +26,10 @@ export type MemoryStorage = KeyValueStorage & {
 
 type Options = { values?: Iterable<readonly [string, string]>; capacityBytes?: number };
 
-const bytesOf = (text: string) => new TextEncoder().encode(text).length;
-
 /** Storage with the phones' limits. Each call stands alone: nothing makes several of them atomic. */
 export function createMemoryStorage(options: Options = {}): MemoryStorage {
   const { capacityBytes = 256 * MEGABYTE } = options;
   const values = new Map(options.values);
-  const sizes = new Map([...values].map(([key, value]) => [key, bytesOf(value)]));
   const calls: StorageCall[] = [];
   let fails = (_call: StorageCall, _index: number) => false;
 
@@ -42,8 +39,9 @@ export function createMemoryStorage(options: Options = {}): MemoryStorage {
     if (fails(call, calls.length - 1)) throw new Error(`Storage failed: ${method} ${key}`);
   }
 
-  function bytesBesides(key: string) {
-    return [...sizes].reduce((total, [other, size]) => (other === key ? total : total + size), 0);
+  function bytesAfterWriting(key: string, value: string) {
+    const texts = [...new Map(values).set(key, value).values()];
+    return texts.reduce((total, text) => total + Buffer.byteLength(text), 0);
   }
 
   function failWhen(matches: typeof fails) {
@@ -58,20 +56,17 @@ export function createMemoryStorage(options: Options = {}): MemoryStorage {
     async getItem(key) {
       begin('getItem', key);
       const value = values.get(key) ?? null;
-      if (value !== null && bytesOf(value) > READ_LIMIT) throw new Error('Row too big to read');
+      if (Buffer.byteLength(value ?? '') > READ_LIMIT) throw new Error('Row too big to read');
       return value;
     },
     async setItem(key, value) {
       begin('setItem', key);
-      const size = bytesOf(value);
-      if (bytesBesides(key) + size > capacityBytes) throw new Error('Storage is full');
+      if (bytesAfterWriting(key, value) > capacityBytes) throw new Error('Storage is full');
       values.set(key, value);
-      sizes.set(key, size);
     },
     async removeItem(key) {
       begin('removeItem', key);
       values.delete(key);
-      sizes.delete(key);
     },
     values,
     calls,

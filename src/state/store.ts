@@ -3,6 +3,7 @@ import type { Device } from '../device/device';
 import type { Member } from '../domain/member';
 import { defaultSettings, type Settings } from '../domain/settings';
 import type { RotationTable } from '../domain/table';
+import type { Unreadable } from './storage/read';
 
 /** Where "Now and next" stands in one table, and whom a parent follows there. */
 export type Bookmark = Readonly<{ turn: number; memberId?: string }>;
@@ -26,18 +27,24 @@ export type Store = {
   bookmarks: ReadonlyMap<string, Bookmark>;
   /** By table id. Not saved. */
   histories: ReadonlyMap<string, History>;
+  /** The stored values that failed to load. They stay in storage, untouched. */
+  unreadable: readonly Unreadable[];
+  /** The last attempt to save failed, so some changes exist only in memory. */
+  saveFailed: boolean;
 };
 
 /** What every action works on. */
 export type App = Readonly<{ store: Store; device: Device }>;
 
-export function createStore(device: Device): Store {
+export function createStore(device: Pick<Device, 'language'>): Store {
   return proxy<Store>({
-    loaded: true,
+    loaded: false,
     members: ref([]),
     tables: ref([]),
     settings: ref(defaultSettings(device.language())),
     bookmarks: ref(new Map()),
     histories: ref(new Map()),
+    unreadable: ref([]),
+    saveFailed: false,
   });
 }

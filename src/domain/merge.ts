@@ -1,0 +1,99 @@
+import { MAX_LENGTH, MAX_MEMBERS, MAX_TABLES } from './limits';
+import type { Member } from './member';
+import { nameKey } from './names';
+import type { RotationTable } from './table';
+
+/** What a phone or a transfer file holds of a group. */
+export type GroupData = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
+
+/** `markedNames` are the names that got a number because someone else has the same name. */
+export type Merged = GroupData & Readonly<{ markedNames: readonly string[] }>;
+
+export const NO_DATA: GroupData = { members: [], tables: [] };
+
+type Dated = Readonly<{ id: string; updatedAt: string }>;
+
+/** Compares instants, not text: a file may give its times with any offset. */
+export function isNewer(one: Dated, other: Dated): boolean {
+  return Date.parse(one.updatedAt) > Date.parse(other.updatedAt);
+}
+
+/** Matches by id and keeps the newer of each. On a tie `own` stays, so merging twice is harmless. */
+export function merge(own: GroupData, incoming: GroupData): Merged {
+  const { members, markedNames } = markSameNames(own.members, news(own.members, incoming.members));
+  const ownTables = byId(own.tables);
+  const tables = news(own.tables, incoming.tables).map((table) =>
+    table.source === 'imported' ? receivedTable(table, ownTables.get(table.id)) : table,
+  );
+  return { members: put(own.members, members), tables: put(own.tables, tables), markedNames };
+}
+
+/**
+ * What a shared table becomes on this phone. In place of an `existing` one it keeps that one's
+ * source, and its forbidden pairs if it brings none, as a copy made for families never does.
+ */
+export function receivedTable(table: RotationTable, existing?: RotationTable): RotationTable {
+  if (!existing) return { ...table, source: 'imported' };
+  const { forbiddenPairs } = table.rules.forbiddenPairs.length > 0 ? table.rules : existing.rules;
+  return { ...table, source: existing.source, rules: { ...table.rules, forbiddenPairs } };
+}
+
+export type CountLimit = 'members' | 'tables';
+
+export function exceededLimit(data: Record<CountLimit, readonly unknown[]>): CountLimit | null {
+  if (data.members.length > MAX_MEMBERS) return 'members';
+  return data.tables.length > MAX_TABLES ? 'tables' : null;
+}
+
+export type MergeCounts = Readonly<{ added: number; updated: number }>;
+
+/** What a merge would do to one of the two lists. */
+export function countNews(own: readonly Dated[], incoming: readonly Dated[]): MergeCounts {
+  const taken = news(own, incoming);
+  const added = put(own, taken).length - own.length;
+  return { added, updated: taken.length - added };
+}
+
+function byId<T extends Dated>(items: readonly T[]): Map<string, T> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Those of `incoming` that `own` lacks, or has an older copy of. */
+function news<T extends Dated>(own: readonly T[], incoming: readonly T[]): T[] {
+  const ownById = byId(own);
+  return incoming.filter((item) => {
+    const existing = ownById.get(item.id);
+    return !existing || isNewer(item, existing);
+  });
+}
+
+/** Each item takes the place of the one with its id, or goes last. No items, the very same list. */
+function put<T extends Dated>(own: readonly T[], items: readonly T[]): readonly T[] {
+  return items.length === 0 ? own : [...byId([...own, ...items]).values()];
+}
+
+function markSameNames(own: readonly Member[], arriving: readonly Member[]) {
+  const arrivingById = byId(arriving);
+  const staying = own.filter((member) => !arrivingById.has(member.id));
+  const taken = new Set(staying.map((member) => nameKey(member.name)));
+  // A marked name must not be one that a later arrival really has.
+  const reserved = new Set(arriving.map((member) => nameKey(member.name)));
+  const isFree = (name: string) => !taken.has(nameKey(name)) && !reserved.has(nameKey(name));
+
+  const markedNames: string[] = [];
+  const members = arriving.map((member) => {
+    const name = taken.has(nameKey(member.name)) ? numbered(member.name, isFree) : member.name;
+    taken.add(nameKey(name));
+    if (name !== member.name) markedNames.push(name);
+    return { ...member, name };
+  });
+  return { members, markedNames };
+}
+
+function numbered(name: string, isFree: (name: string) => boolean): string {
+  for (let number = 2; ; number++) {
+    const mark = ` (${number})`;
+    const marked = [...name].slice(0, MAX_LENGTH.name - mark.length).join('') + mark;
+    if (isFree(marked)) return marked;
+  }
+}
