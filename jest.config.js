@@ -11,6 +11,10 @@ function phoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Load the source, as Metro does. In the compiled copy, gestures can't be made into worklets.
+    moduleNameMapper: {
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],

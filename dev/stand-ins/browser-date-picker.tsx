@@ -1,0 +1,25 @@
+import type { DateTimePickerProps } from '../../src/device/device';
+import { calendarDayOf, localDate, timeOfDayOf } from '../../src/domain/calendar';
+import './browser-dialog.css';
+
+const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
+
+export function BrowserDatePicker(props: DateTimePickerProps) {
+  const { mode, label, initial, doneLabel, onPick, onCancel } = props;
+  const parts = { date: calendarDayOf(initial), time: timeOfDayOf(initial) };
+
+  function pick(form: FormData) {
+    const { date, time } = { ...parts, [mode]: String(form.get(mode)) };
+    onPick(localDate(date, time));
+  }
+
+  return (
+    <dialog ref={showModal} onCancel={onCancel}>
+      <form action={pick}>
+        <h2>{label}</h2>
+        <input type={mode} name={mode} aria-label={label} defaultValue={parts[mode]} required />
+        <button>{doneLabel}</button>
+      </form>
+    </dialog>
+  );
+}
