@@ -1,6 +1,7 @@
 import { common } from './en/common';
 import { data } from './en/data';
 import { day } from './en/day';
+import { generation } from './en/generation';
 import { members } from './en/members';
 import { overview } from './en/overview';
 import { roster } from './en/roster';
@@ -14,6 +15,7 @@ export const en = {
   common,
   data,
   day,
+  generation,
   members,
   overview,
   roster,

@@ -2,6 +2,7 @@ import type { en } from './en';
 import { common } from './ja/common';
 import { data } from './ja/data';
 import { day } from './ja/day';
+import { generation } from './ja/generation';
 import { members } from './ja/members';
 import { overview } from './ja/overview';
 import { roster } from './ja/roster';
@@ -15,6 +16,7 @@ export const ja: typeof en = {
   common,
   data,
   day,
+  generation,
   members,
   overview,
   roster,

@@ -1,0 +1,48 @@
+import type { GapCause } from '../../domain/gaps';
+import type { DroppedPin } from '../../domain/pins';
+import { toRanges } from '../../domain/turn-ranges';
+import { counted } from './common';
+
+/** "turn 2", "turns 2, 4–6". Takes indexes, which count from 0. */
+export function turnList(turns: readonly number[]): string {
+  const ranges = toRanges(turns).map(({ from, to }) =>
+    from === to ? `${from + 1}` : `${from + 1}–${to + 1}`,
+  );
+  return `${turns.length === 1 ? 'turn' : 'turns'} ${ranges.join(', ')}`;
+}
+
+export const generation = {
+  searching: 'Looking for the best table…',
+
+  regenerate: 'Regenerate',
+  regenerated: 'The table was regenerated',
+  confirm: {
+    title: 'Regenerate this table?',
+    message: 'Every turn is assigned again, which overwrites your edits. Pinned slots stay.',
+  },
+  nobodyLeft: {
+    title: "This table's members have all been deleted",
+    message: 'Open its rules and choose who takes part.',
+  },
+
+  droppedPins: {
+    title: (count: number) => `${counted(count, 'pin')} couldn't be kept`,
+    line: (turn: number, role: string, name: string, reason: string) =>
+      `Turn ${turn + 1}, ${role.toLowerCase()}: ${name} (${reason})`,
+    reasons: {
+      memberAway: 'away for this turn',
+      memberGone: 'no longer taking part',
+      slotGone: 'the slot is gone',
+    } satisfies Record<DroppedPin['reason'], string>,
+  },
+
+  gaps: {
+    titles: {
+      unfillable: (count: number) => `${counted(count, 'slot')} can't be filled`,
+      noneFound: (count: number) => `${counted(count, 'empty slot')}: no fuller table was found`,
+      edited: (count: number) => counted(count, 'empty slot'),
+    } satisfies Record<GapCause, unknown>,
+    line: (role: string, turns: readonly number[]) => `${role}: ${turnList(turns)}`,
+    toRules: 'Review the rules',
+  },
+};

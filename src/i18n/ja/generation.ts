@@ -1,0 +1,45 @@
+import { toRanges } from '../../domain/turn-ranges';
+import type { generation as en } from '../en/generation';
+
+/** "2、4〜6番". Takes indexes, which count from 0. */
+export function turnList(turns: readonly number[]): string {
+  const ranges = toRanges(turns).map(({ from, to }) =>
+    from === to ? `${from + 1}` : `${from + 1}〜${to + 1}`,
+  );
+  return `${ranges.join('、')}番`;
+}
+
+export const generation: typeof en = {
+  searching: 'よい組み合わせを探しています…',
+
+  regenerate: '作り直す',
+  regenerated: '当番表を作り直しました',
+  confirm: {
+    title: '当番表を作り直しますか？',
+    message: 'すべての番を割り当て直すため、手直しした内容は上書きされます。固定した枠は残ります。',
+  },
+  nobodyLeft: {
+    title: 'この当番表のメンバーは全員削除されています',
+    message: 'ルールを開いて、参加するメンバーを選んでください。',
+  },
+
+  droppedPins: {
+    title: (count) => `${count}件の固定を外しました`,
+    line: (turn, role, name, reason) => `${turn + 1}番 ${role}：${name}（${reason}）`,
+    reasons: {
+      memberAway: 'この番は不在のため',
+      memberGone: '参加しないため',
+      slotGone: '枠がなくなったため',
+    },
+  },
+
+  gaps: {
+    titles: {
+      unfillable: (count) => `このルールでは${count}枠が埋まりません`,
+      noneFound: (count) => `空き${count}枠：これ以上埋まる組み方は見つかりませんでした`,
+      edited: (count) => `空きが${count}枠あります`,
+    },
+    line: (role, turns) => `${role}：${turnList(turns)}`,
+    toRules: 'ルールを見直す',
+  },
+};
