@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+import { ROLES, type Role } from '../domain/roles';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { RoleIcon } from './role-icon';
+import { Text } from './text';
+import { BORDER, RADIUS, SIZE, SPACE } from './theme';
+import { Touchable } from './touchable';
+import { useStrings } from './use-strings';
+import { useTheme } from './use-theme';
+
+type Props = {
+  /** Names the group for screen readers. */
+  label: string;
+  value: readonly Role[];
+  onChange(roles: Role[]): void;
+};
+
+export function RoleChooser({ label, value, onChange }: Props) {
+  function toggle(toggled: Role) {
+    onChange(ROLES.filter((role) => value.includes(role) !== (role === toggled)));
+  }
+
+  return (
+    <Row wraps role="group" aria-label={label} style={styles.tiles}>
+      {ROLES.map((role) => (
+        <RoleTile
+          key={role}
+          role={role}
+          checked={value.includes(role)}
+          onPress={() => toggle(role)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function RoleTile({ role, checked, onPress }: { role: Role; checked: boolean; onPress(): void }) {
+  const { colors, roles } = useTheme();
+  const word = useStrings().common.roles[role];
+  const look = checked
+    ? { backgroundColor: roles[role].soft, borderColor: roles[role].ink }
+    : { backgroundColor: colors.surface, borderColor: colors.line };
+  return (
+    <Touchable
+      label={word}
+      role="checkbox"
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.tile, look]}
+    >
+      <Row gap="xs">
+        <Icon
+          name={checked ? 'checkboxOn' : 'checkboxOff'}
+          color={checked ? 'text' : 'outline'}
+          size={SIZE.smallIcon}
+        />
+        <RoleIcon role={role} size={SIZE.largeIcon} />
+      </Row>
+      <Text variant="label" centered style={{ color: roles[role].ink }}>
+        {word}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.s,
+    paddingHorizontal: SPACE.xxs,
+    borderRadius: RADIUS.control,
+    borderWidth: BORDER.thin,
+  },
+});
