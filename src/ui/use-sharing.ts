@@ -1,0 +1,34 @@
+import { useRef } from 'react';
+import type { ShareOutcome } from '../device/device';
+import { useDialogs } from './use-dialogs';
+import { useStrings } from './use-strings';
+
+/**
+ * `share(open)` runs something that opens the share sheet. It says so when sharing is unavailable,
+ * and offers Retry under `failureTitle` when it fails. Success is silent: the sheet doesn't tell
+ * whether anything was sent.
+ */
+export function useSharing() {
+  const t = useStrings();
+  const { confirm, tell } = useDialogs();
+  // The phone refuses a second sheet while one is on its way.
+  const isSharing = useRef(false);
+
+  async function share(
+    open: () => Promise<ShareOutcome>,
+    failureTitle = t.share.failed,
+  ): Promise<void> {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    const outcome = await open().catch(() => 'failed');
+    isSharing.current = false;
+
+    if (outcome === 'unavailable') await tell(t.common.sharingUnavailable);
+    if (outcome === 'failed') {
+      const question = { title: failureTitle, message: t.share.tryAgain, action: t.common.retry };
+      if (await confirm(question)) await share(open, failureTitle);
+    }
+  }
+
+  return share;
+}
