@@ -1,0 +1,56 @@
+import type { Grade } from '../grades';
+import type { Role } from '../roles';
+import type { Entry } from './entry';
+import type { Step } from './plan';
+import type { Question } from './questions';
+import { gradesOf, SCHOOLS, type School } from './schools';
+
+export function answerName(entry: Entry, name: string, reading: string): Entry {
+  const doubts = { ...entry.doubts, name: undefined };
+  return { ...entry, name: name.trim(), reading: reading.trim(), doubts };
+}
+
+export function answerGrade(entry: Entry, grade: Grade): Entry {
+  return { ...entry, grade, doubts: { ...entry.doubts, grade: undefined } };
+}
+
+export function answerRoles(entry: Entry, roles: readonly Role[]): Entry {
+  return { ...entry, roles, doubts: { ...entry.doubts, roles: undefined } };
+}
+
+export function asks(step: Step, kind: Question['kind']): boolean {
+  return step.kind === 'ask' && step.questions.some((question) => question.kind === kind);
+}
+
+/** Whether `fillGaps` can do anything for this row. */
+export function hasGap(step: Step): boolean {
+  return asks(step, 'noGrade') || asks(step, 'noRoles') || gradeOptions(step).length > 0;
+}
+
+export type Filling = Readonly<{ grade: Grade | null; roles: readonly Role[] }>;
+
+/** Sets only what neither the list nor the stored member gives, and never against the list. */
+export function fillGaps(step: Step, { grade, roles }: Filling): Entry {
+  const takesGrade = grade && (asks(step, 'noGrade') || gradeOptions(step).includes(grade));
+  const graded = takesGrade ? answerGrade(step.entry, grade) : step.entry;
+  return roles.length > 0 && asks(step, 'noRoles') ? answerRoles(graded, roles) : graded;
+}
+
+/** Whether the row gives a year, such as 2年, that every school has. */
+export function lacksSchool(step: Step): boolean {
+  return SCHOOLS.every((school) => optionAt(step, school) !== undefined);
+}
+
+export function answerSchool(step: Step, school: School): Entry {
+  const grade = lacksSchool(step) && optionAt(step, school);
+  return grade ? answerGrade(step.entry, grade) : step.entry;
+}
+
+/** The grades that a row's unclear grade could mean. */
+export function gradeOptions(step: Step): readonly Grade[] {
+  return asks(step, 'unclearGrade') ? (step.entry.doubts.grade?.options ?? []) : [];
+}
+
+function optionAt(step: Step, school: School): Grade | undefined {
+  return gradeOptions(step).find((grade) => gradesOf(school).includes(grade));
+}

@@ -1,0 +1,79 @@
+import type { Grade } from '../../domain/grades';
+import { searchKey } from '../../domain/names';
+import { gradesOf, SCHOOLS, type School } from '../../domain/roster/schools';
+
+// The patterns here match a search key: lower case, half-width, in hiragana and without spaces.
+
+const PRESCHOOL =
+  /^(未就学児?|就学前|未就園児?|幼児|園児|(幼稚園|保育[園所]|こども園)[児生]?|(幼稚園|保育園)?年(少々?|中|長)(組|さん|児)?|ねん(しょう|ちゅう|ちょう)|ようちえん|ほいくえん|preschool(er)?|prek|kindergarten|nursery)$/;
+const ADULT =
+  /^(大人|おとな|一般|成人|社会人|保護者|青年部?|大学院?生?|大学?[1-4](年生?|回生)?|短大生?|専門(学校|学)?生?|adults?|grownup|parent|(university|college)(student)?)$/;
+
+const SCHOOL_WORDS: Record<School, RegExp> = {
+  E: /^(小|小学[生部]?|\D*小学校|しょう(がく)?|es?|(elem|elementary|primary)(school)?)$/,
+  J: /^(中|中学[生部]?|\D*中学校|ちゅう(がく)?|j|jhs?|(juniorhigh|jrhigh|middle)(school)?)$/,
+  H: /^(高|高校生|\D*高校|\D*高等学校|こう(こう)?|hs?|(senior)?high(school)?)$/,
+};
+
+/** What stands before the year, the year, and a class such as 2組 that is of no use here. */
+const YEAR =
+  /^(\D*?)(?:第|grade|year)?(\d\d?)(?:st|nd|rd|th)?(?:学?年生?|ねん(?:せい)?|grader?|year)?(?:.組)?$/;
+/** Grade 7 or 7年 counts on from the first year of elementary school. A bare 7 may be an age. */
+const COUNTED_THROUGH = /grade|年/;
+const AGE = /^(\d\d?)[歳才代]$/;
+
+const KANJI_DIGITS = '一二三四五六';
+const OLDEST_SURE_PRESCHOOLER = 5;
+const YOUNGEST_SURE_ADULT = 19;
+const LONGEST_GRADE = 40;
+
+/** Every grade that the text could mean: one for 小3, three for 2年 or 中学生, none for 笛. */
+export function possibleGrades(text: string): Grade[] {
+  if (text === '' || text.length > LONGEST_GRADE) return [];
+  const key = gradeKey(text);
+  if (PRESCHOOL.test(key)) return ['Preschool'];
+  if (ADULT.test(key)) return ['Adult'];
+  if (AGE.test(key)) return gradesAtAge(parseInt(key, 10));
+
+  const [, before = key, year] = YEAR.exec(key) ?? [];
+  const school = SCHOOLS.find((candidate) => SCHOOL_WORDS[candidate].test(before));
+  if (year === undefined) return school ? gradesOf(school) : [];
+  if (before !== '') return school ? inYear(gradesOf(school), Number(year)) : [];
+  return gradesInYear(Number(year), COUNTED_THROUGH.test(key));
+}
+
+/** Whether the text is a grade wherever it stands. 3 may be a row's number, and 一 or 高 a name. */
+export function isPlainlyGrade(text: string): boolean {
+  return possibleGrades(text).length > 0 && !/^(.|\d+|しょう|こう|ちゅう)$/.test(gradeKey(text));
+}
+
+/** Like `possibleGrades`, for a column of schools, where 桜中 is short for 桜中学校. */
+export function gradesAtSchool(text: string): Grade[] {
+  const asWritten = possibleGrades(text);
+  if (asWritten.length > 0) return asWritten;
+  return possibleGrades(text.replace(/([小中])学?$/, '$1学校').replace(/高$/, '高校'));
+}
+
+function gradeKey(text: string): string {
+  return searchKey(text)
+    .replace(/[一二三四五六](?=年|$)/, (digit) => String(KANJI_DIGITS.indexOf(digit) + 1))
+    .replace(/\.0$/, '')
+    .replace(/(\d)-(\d)$/, '$1年$2組')
+    .replace(/[().・_-]/g, '');
+}
+
+function inYear(grades: readonly Grade[], year: number): Grade[] {
+  return grades.filter((grade) => grade.slice(1) === String(year));
+}
+
+function gradesInYear(year: number, countedThrough: boolean): Grade[] {
+  const grades = SCHOOLS.flatMap(gradesOf);
+  const atAnySchool = inYear(grades, year);
+  if (atAnySchool.length > 0 || !countedThrough) return atAnySchool;
+  return grades.filter((_, index) => index + 1 === year);
+}
+
+function gradesAtAge(age: number): Grade[] {
+  if (age <= OLDEST_SURE_PRESCHOOLER) return ['Preschool'];
+  return age >= YOUNGEST_SURE_ADULT ? ['Adult'] : [];
+}

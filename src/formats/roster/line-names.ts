@@ -1,0 +1,40 @@
+import { lengthOf } from '../../domain/names';
+import { isGarbled, isKana } from './name-words';
+
+/** Only after a kanji or a space: in たっくん it is part of the name. */
+const HONORIFIC = /(.[\u3400-\u9fff\s])(さん|くん|ちゃん|君|様)$/;
+const LATIN = /[a-z]/i;
+const LONGEST_NAME_HALF = 3;
+const LONGEST_KANA_GIVEN_NAME = 5;
+
+/** Tells "山田 太郎 やまだ たろう", a name and its reading, from "山田 さくら", a name. */
+export function splitNameAndReading(text: string): { name: string; reading: string } {
+  const words = text.match(/\S+\s*/g) ?? [];
+  const nameLength = words.length - countReadingWords(words.map((word) => word.trim()));
+  const name = words.slice(0, nameLength).join('').trim();
+  return { name: name.replace(HONORIFIC, '$1').trim(), reading: words.slice(nameLength).join('') };
+}
+
+function countReadingWords(words: readonly string[]): number {
+  const [first = '', second = '', third = '', fourth = ''] = words;
+  if (isKana(first)) return 0;
+  if (words.length === 4) return isKana(third) && isKana(fourth) ? 2 : 0;
+  if (words.length === 3 && isKana(third)) {
+    return isKana(second) && lengthOf(first) >= LONGEST_NAME_HALF ? 2 : 1;
+  }
+  const whole = isWholeName(first) || lengthOf(second) > LONGEST_KANA_GIVEN_NAME;
+  return words.length === 2 && isKana(second) && whole ? 1 : 0;
+}
+
+/** Whether a typed name may be several people's, or have something else stuck to it. */
+export function isOddName(name: string): boolean {
+  if (isGarbled(name)) return true;
+  const words = name.split(/\s+/);
+  if (LATIN.test(name)) return words.length > 4;
+  const [first = ''] = words;
+  return words.length > 2 || (words.length === 2 && isWholeName(first)) || /[\d０-９]/.test(name);
+}
+
+function isWholeName(word: string): boolean {
+  return !isKana(word) && lengthOf(word) > LONGEST_NAME_HALF;
+}

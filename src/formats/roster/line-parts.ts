@@ -1,0 +1,84 @@
+import { isPlainlyGrade } from './grade-words';
+import { readHeading } from './headings';
+import { hasLetters, isContactOrDate } from './name-words';
+import { isPlainlyRoles } from './role-words';
+
+/** A stretch of a typed line. `text` is whatever is neither grade nor roles: mostly a name. */
+export type Part = Readonly<{ kind: 'text' | 'grade' | 'roles'; text: string }>;
+
+const BULLET = /^[\s・･•●○◯◎■□◆◇▪▶▼★☆*＊+\-－–—→>]+/;
+/** "1." or "①", but not the 3 of 3年 or 3rd. */
+const NUMBERING =
+  /^(no\.?\s?)?([①-⑳㉑-㉟㊱-㊿]|[\d０-９]{1,3}(?![\d０-９年歳才名人月/:-]|st|nd|rd|th)[.．]?)/i;
+const PUNCTUATION = /[,，、､。;；:：/／|｜()（）[\]［］【】「」『』<>＜＞《》〈〉"…→]|\s[-–—－]\s/;
+const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f/g;
+/** A grade typed straight after a name. Two characters come first, so 田中3年 stays 田中's. */
+const JOINED_GRADE =
+  /([^\s\d０-９ -~]{2}?)((?:小学?校?|中学?校?|高校?)?[1-6１-６]年生?|[小中高][1-6１-６])/g;
+const JOINED_DOTS = /[・･]/;
+const LONGEST_PHRASE = 4;
+
+/** Splits a line as people type one, such as "1. 山田 太郎（小3）鉦と太鼓". */
+export function splitLine(line: string): Part[] {
+  const text = line.replace(EMOJI, ' ').replace(BULLET, '').replace(NUMBERING, '');
+  return text.split(PUNCTUATION).flatMap(splitPhrase);
+}
+
+function splitPhrase(phrase: string): Part[] {
+  const words = wordsOf(phrase);
+  const parts: Part[] = [];
+  for (let start = 0; start < words.length;) {
+    const previous = parts[parts.length - 1];
+    const { kind, length } = longestKnown(words.slice(start, start + LONGEST_PHRASE), previous);
+    const text = words.slice(start, start + length).join('');
+    if (kind === 'text' && previous?.kind === 'text') {
+      parts[parts.length - 1] = { kind, text: previous.text + text };
+    } else {
+      parts.push({ kind, text });
+    }
+    start += length;
+  }
+  return parts
+    .map(({ kind, text }) => ({ kind, text: kind === 'text' ? withoutNoise(text) : text.trim() }))
+    .filter(({ text }) => text !== '');
+}
+
+/** Each word keeps the space after it, so that a name is put together again as it was typed. */
+function wordsOf(phrase: string): string[] {
+  const words = phrase.replace(/です\s*$/, '').match(/\S+\s*/g) ?? [];
+  return words.flatMap(splitAtDots).flatMap(splitOffGrade);
+}
+
+/** 山田・小3・鉦 is three words, and ジョン・スミス is one. */
+function splitAtDots(word: string): string[] {
+  const pieces = word.split(JOINED_DOTS);
+  return pieces.length > 1 && pieces.some(isPlainlyGrade) ? pieces : [word];
+}
+
+function splitOffGrade(word: string): string[] {
+  if (isPlainlyGrade(word)) return [word];
+  return word.replace(JOINED_GRADE, '$1\n$2\n').split('\n').filter(Boolean);
+}
+
+/** "large drum" and "junior high 2" are one value each, so the longest run of words wins. */
+function longestKnown(words: readonly string[], previous: Part | undefined) {
+  const isSurname = previous?.kind === 'text' && /^(Bell|Kane|Gong)\b/.test(words[0] ?? '');
+  for (let length = words.length; length > 0 && !isSurname; length--) {
+    const text = words.slice(0, length).join('');
+    // A school's own name can be any word, so it would swallow the name before it.
+    if (length > 1 && /\s\S*(学校|高校)/.test(text.trim())) continue;
+    if (isPlainlyGrade(text)) return { kind: 'grade', length } as const;
+    if (isPlainlyRoles(text)) return { kind: 'roles', length } as const;
+  }
+  return { kind: 'text', length: 1 } as const;
+}
+
+/** Drops phone numbers, stray marks, and labels such as the 学年 of "学年：小3". */
+function withoutNoise(text: string): string {
+  const isNoise = (word: string) =>
+    !hasLetters(word) || isContactOrDate(word) || readHeading(word)?.exact;
+  return (text.match(/\S+\s*/g) ?? [])
+    .filter((word) => !isNoise(word))
+    .join('')
+    .trim();
+}

@@ -1,0 +1,44 @@
+import { searchKey } from '../../domain/names';
+
+const LETTER =
+  /[a-zａ-ｚÀ-ÖØ-öø-\u1fffぁ-ゖァ-ヺｦ-ﾝ\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\ud840-\ud87f]/i;
+const KANA_ONLY = /^[ぁ-ゖァ-ヺｦ-ﾝ][ぁ-ゞァ-ヾｦ-ﾟ\s]*$/;
+
+/** Excel writes "?" for a kanji that Shift_JIS lacks, and #NAME? for a formula that failed. */
+const GARBLED = /\ufffd|\?[^ -~]|[^ -~] ?\?|^\?+$|^#[A-Z/0]+[!?]?$/;
+
+// The patterns below match a search key: lower case, half-width, in hiragana and without spaces.
+
+const CONTACT_OR_DATE = /\d[-/:.]\d|\d{4}|\d[月日]|.@.|https?:/;
+const TITLE =
+  /名簿|一覧|りすと$|めんばー|参加者|年度|令和|囃子|保存会|町内会|自治会|子(ど?も|供)会|当番表|祭り?$|お祭|roster|members|participants|festival|list$/;
+const FOOTER =
+  /^(以上|(合|小|総)?計($|[\d:(])|合計|人数|備考|注[:)意記]|[※#]|\/\/|(sub|grand)?total|notes?:|page\d|end$|sep=)|\d[名人]|作成|更新|現在|連絡先|問い?合|updated|exported|generated|printed/;
+const SENTENCE =
+  /[。!]|です|ます$|ました|ません|ください|下さい|お願い|よろしく|ありがとう|こんにちは|こんばんは|おはよう|お疲れ|^hello|^hi(all|everyone)|thanks|thankyou|please|here(is|are|'s)/;
+
+export function hasLetters(text: string): boolean {
+  return LETTER.test(text);
+}
+
+export function isKana(text: string): boolean {
+  return KANA_ONLY.test(text);
+}
+
+export function isGarbled(name: string): boolean {
+  return GARBLED.test(name);
+}
+
+export function isContactOrDate(text: string): boolean {
+  return CONTACT_OR_DATE.test(searchKey(text));
+}
+
+/** A title, a total, a greeting or the like: text around a list that is nobody's name. */
+export function isRemark(text: string): boolean {
+  const key = searchKey(text);
+  return TITLE.test(key) || FOOTER.test(key) || SENTENCE.test(key);
+}
+
+export function couldBeName(text: string): boolean {
+  return hasLetters(text) && !isContactOrDate(text) && !isRemark(text);
+}

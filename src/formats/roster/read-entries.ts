@@ -1,0 +1,85 @@
+import { NO_DETAILS, type Details, type Entry } from '../../domain/roster/entry';
+import { layoutsOf, type Layout } from './columns';
+import { readGroup, withinGroup, type Group } from './group';
+import { readCells } from './read-cells';
+import { readLine } from './read-line';
+import { filled, type Row } from './rows';
+import { splitSections } from './sections';
+
+/** A row holds people, or says something about a group of them, or neither. */
+type RowRead = { row: Row; people: readonly Details[]; group?: Group; isHeading?: boolean };
+
+/** Brackets or a bullet set a line apart as the heading of what follows. */
+const SET_APART = /^[【[［<＜《〈■□◆◇●○◎▼★☆]|[:：]$/;
+
+/** At least one entry for every row, so that none is dropped unseen. */
+export function readEntries(rows: readonly Row[], sheet: string): Entry[] {
+  const read = splitSections(rows).flatMap((section): RowRead[] => {
+    const layouts = layoutsOf(section);
+    return [
+      ...section.headingRows.map((row) => ({ row, people: [], isHeading: true })),
+      ...section.rows.map((row) => readRow(row, layouts)),
+    ];
+  });
+  dropTitles(read);
+  applyGroups(read);
+  return read.flatMap(({ row, people }) => toEntries(row, people, sheet));
+}
+
+/** Whether the list says anything of this person that marks them as a member. */
+export function isDescribed({ grade, roles, doubts }: Details): boolean {
+  return grade !== null || roles.length > 0 || Boolean(doubts.grade?.options.length);
+}
+
+function readRow(row: Row, layouts: readonly Layout[]): RowRead {
+  const cells = filled(row.cells);
+  if (layouts.length === 0 || cells.length === 1) {
+    const line = cells.join('、');
+    const group = readGroup(line);
+    if (group) return { row, people: [], group };
+    const people = readLine(line);
+    if (layouts.length === 0 || people.some(isDescribed)) return { row, people };
+  }
+  return { row, people: layouts.flatMap((layout) => readCells(row.cells, layout) ?? []) };
+}
+
+/** Above the first heading row, text with no grade or role is a title, whatever it says. */
+function dropTitles(read: readonly RowRead[]): void {
+  const firstHeading = read.findIndex(({ isHeading }) => isHeading);
+  for (const above of read.slice(0, Math.max(firstHeading, 0))) {
+    above.people = above.people.filter(isDescribed);
+  }
+}
+
+/**
+ * A grade or role on a line of its own describes the people under it, up to the next remark.
+ * But where the names come first, as in 名前：…, 学年：…, 担当：…, it describes the one above it.
+ */
+function applyGroups(read: readonly RowRead[]): void {
+  let current: Group | undefined;
+  let above: RowRead | undefined;
+  read.forEach((next, i) => {
+    const { row, people, group, isHeading } = next;
+    const afterBlank = read[i - 1]?.row.number !== row.number - 1;
+    if (group && above && !current && !afterBlank && !SET_APART.test(row.cells.join(''))) {
+      above.people = allWithin(above.people, group);
+    } else if (people.length > 0) {
+      next.people = allWithin(people, current);
+      above = next;
+    } else if (!isHeading) {
+      current = group;
+      above = undefined;
+    }
+  });
+}
+
+function allWithin(people: readonly Details[], group: Group | undefined): readonly Details[] {
+  return group ? people.map((person) => withinGroup(person, group)) : people;
+}
+
+function toEntries(row: Row, people: readonly Details[], sheet: string): Entry[] {
+  const cells = filled(row.cells);
+  const place = { row: row.number, source: cells.join('  '), leftOut: people.length === 0 };
+  const details = place.leftOut ? [{ ...NO_DETAILS, name: cells[0] ?? '' }] : people;
+  return details.map((person, i) => ({ ...person, ...place, id: `${sheet}/${row.number}/${i}` }));
+}

@@ -1,0 +1,79 @@
+import { lengthOf } from '../../domain/names';
+import { NO_DETAILS, type Details } from '../../domain/roster/entry';
+import { gradeDetails } from './grade-details';
+import { possibleGrades } from './grade-words';
+import { isOddName, splitNameAndReading } from './line-names';
+import { splitLine, type Part } from './line-parts';
+import { isKana, isRemark } from './name-words';
+import { inOrder, readRoles } from './role-words';
+
+/** A name, and the parts of the line that follow it. */
+type Mention = { name: string; reading: string; parts: Part[] };
+
+/** The people in a typed line: one in "山田 小3 鉦", two in "鉦：山田、佐藤", none in a greeting. */
+export function readLine(line: string): Details[] {
+  const written = splitLine(line);
+  const parts = written.filter(({ kind, text }) => kind !== 'text' || !isRemark(text));
+  const firstName = parts.findIndex(({ kind }) => kind === 'text');
+  const detailed = parts.some(({ kind }) => kind !== 'text');
+  if (firstName === -1 || (!detailed && parts.length < 3 && isRemark(line))) return [];
+
+  const shared = parts.slice(0, firstName);
+  const mentions = toMentions(parts.slice(firstName));
+  // "山田、太郎 小3" may be one child or two.
+  const bare = mentions.filter((mention) => mention.parts.length === 0);
+  const uneven = bare.length > 0 && bare.length < mentions.length;
+  return mentions.map((mention) =>
+    toDetails({ ...mention, parts: [...shared, ...mention.parts] }, uneven),
+  );
+}
+
+function toMentions(parts: readonly Part[]): Mention[] {
+  const mentions: Mention[] = [];
+  parts.forEach((part, i) => {
+    const current = mentions[mentions.length - 1];
+    if (current && isReadingOf(current, part)) {
+      current.reading = part.text;
+    } else if (current && !startsAnother(current, part, parts[i + 1])) {
+      current.parts.push(part);
+    } else {
+      mentions.push({ ...splitNameAndReading(part.text), parts: [] });
+    }
+  });
+  return mentions;
+}
+
+function isReadingOf({ name, reading, parts }: Mention, { kind, text }: Part): boolean {
+  if (kind !== 'text' || reading !== '' || parts.length > 0) return false;
+  return isKana(text) && !isKana(name) && lengthOf(text) > lengthOf(name);
+}
+
+/** After "山田 小3", 佐藤 in "佐藤 小4" is the next person, but a lone 笛 is not. */
+function startsAnother({ parts }: Mention, part: Part, next: Part | undefined): boolean {
+  const [first] = parts;
+  return part.kind === 'text' && (!first || next?.kind === first.kind);
+}
+
+function toDetails({ name, reading, parts }: Mention, unsureOfName: boolean): Details {
+  const textsOf = (wanted: Part['kind']) =>
+    parts.filter(({ kind }) => kind === wanted).map(({ text }) => text);
+  const [first = [], second = first] = textsOf('grade').map(possibleGrades);
+  const { grade, doubt } = gradeDetails(
+    textsOf('grade').join(' '),
+    [...new Set([...first, ...second])],
+    first.filter((option) => second.includes(option)),
+  );
+  const roleTexts = [...textsOf('roles'), ...textsOf('text')];
+  return {
+    ...NO_DETAILS,
+    name,
+    reading,
+    grade,
+    roles: inOrder(roleTexts.flatMap((text) => readRoles(text).roles)),
+    doubts: {
+      name: unsureOfName || isOddName(name),
+      grade: doubt,
+      roles: textsOf('text').join(' ') || undefined,
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import Encoding from 'encoding-japanese';
+import type { Entry } from '../../domain/roster/entry';
+import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS, type RosterRefusal } from '../../domain/roster/refusal';
+import { isDescribed, readEntries } from './read-entries';
+import { toRows } from './rows';
+import { splitText } from './split-text';
+import { readWorkbook, type Sheet } from './workbook';
+
+/** The rows of a text, or of one sheet of a workbook. */
+export type RosterList = Readonly<{ sheet: string; entries: readonly Entry[] }>;
+
+/** The likeliest list comes first. Only a workbook can have more than one. */
+export type Roster = readonly [RosterList, ...RosterList[]];
+
+export type RosterResult = { ok: true; roster: Roster } | { ok: false; cause: RosterRefusal };
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+/** An .xls, or an .xlsx with a password. */
+const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
+const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
+
+export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
+
+/** Reads CSV, TSV, plain text or .xlsx. The kind is told from the content. */
+export async function readRosterFile(bytes: Uint8Array): Promise<RosterResult> {
+  const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
+  if (bytes.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
+  if (startsWith(COMPOUND_FILE)) return refuse('oldWorkbook');
+  if (!startsWith(ZIP)) {
+    return readRosterText(Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }));
+  }
+  return readWorkbook(bytes).then(
+    (sheets) => (sheets ? readSheets(sheets) : refuse('tooLarge')),
+    () => refuse('damaged'),
+  );
+}
+
+export function readRosterText(text: string): RosterResult {
+  if (text.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
+  if (text.includes('\0') || JSON_PDF_OR_MARKUP.test(text)) return refuse('notAList');
+  return readSheets([{ name: '', grid: splitText(text) }]);
+}
+
+function readSheets(sheets: readonly Sheet[]): RosterResult {
+  const lists: RosterList[] = [];
+  for (const { name, grid } of sheets) {
+    const rows = toRows(grid);
+    const tooWide = rows.some(({ cells }) => cells.length > MAX_ROSTER_ROWS);
+    if (rows.length > MAX_ROSTER_ROWS || tooWide) return refuse('tooLarge');
+    const entries = readEntries(rows, name);
+    if (entries.length > MAX_ROSTER_ROWS) return refuse('tooLarge');
+    lists.push({ sheet: name, entries });
+  }
+  const [first, ...others] = likeliestFirst(lists);
+  return first ? { ok: true, roster: [first, ...others] } : refuse('noNames');
+}
+
+/** A cover sheet reads as a few bare names, so those count only when no sheet has more to say. */
+function likeliestFirst(lists: readonly RosterList[]): RosterList[] {
+  const counted = lists.map((list) => {
+    const people = list.entries.filter(({ leftOut }) => !leftOut);
+    return { list, people: people.length, described: people.filter(isDescribed).length };
+  });
+  const measure = counted.some(({ described }) => described > 0) ? 'described' : 'people';
+  return counted
+    .filter((count) => count[measure] > 0)
+    .sort((a, b) => b[measure] - a[measure])
+    .map(({ list }) => list);
+}
