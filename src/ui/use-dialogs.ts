@@ -11,7 +11,7 @@ type Confirmation = {
   dismissLabel?: string;
 };
 
-/** The two usual shapes of the system's alert. */
+/** The usual shapes of the system's alert. */
 export function useDialogs() {
   const { device } = useApp();
   const { common } = useStrings();
@@ -30,6 +30,11 @@ export function useDialogs() {
       await device.ask({ title, message, choices: [], dismissLabel: common.ok });
     }
 
-    return { confirm, tell };
+    function confirmDiscard(): Promise<boolean> {
+      const { title, message, discard, stay } = common.unsaved;
+      return confirm({ title, message, action: discard, destructive: true, dismissLabel: stay });
+    }
+
+    return { confirm, tell, confirmDiscard };
   }, [device, common]);
 }
