@@ -2,6 +2,7 @@ import { common } from './en/common';
 import { data } from './en/data';
 import { day } from './en/day';
 import { generation } from './en/generation';
+import { files } from './en/files';
 import { members } from './en/members';
 import { overview } from './en/overview';
 import { roster } from './en/roster';
@@ -16,6 +17,7 @@ export const en = {
   data,
   day,
   generation,
+  files,
   members,
   overview,
   roster,

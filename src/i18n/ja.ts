@@ -3,6 +3,7 @@ import { common } from './ja/common';
 import { data } from './ja/data';
 import { day } from './ja/day';
 import { generation } from './ja/generation';
+import { files } from './ja/files';
 import { members } from './ja/members';
 import { overview } from './ja/overview';
 import { roster } from './ja/roster';
@@ -17,6 +18,7 @@ export const ja: typeof en = {
   data,
   day,
   generation,
+  files,
   members,
   overview,
   roster,

@@ -3,6 +3,7 @@ import type { Device } from '../device/device';
 import type { Member } from '../domain/member';
 import { defaultSettings, type Settings } from '../domain/settings';
 import type { RotationTable } from '../domain/table';
+import type { ReadResult } from '../formats/files/read-file';
 import type { Unreadable } from './storage/read';
 
 /** Where "Now and next" stands in one table, and whom a parent follows there. */
@@ -13,6 +14,9 @@ export type History = Readonly<{
   past: readonly RotationTable[];
   future: readonly RotationTable[];
 }>;
+
+/** The file that the Import sheet shows. `result` is null while it is being read. */
+export type OpenedFile = Readonly<{ id: string; result: ReadResult | null }>;
 
 /**
  * Each field holds an immutable value and is replaced whole. Wrap new values in `ref`, or valtio
@@ -29,8 +33,11 @@ export type Store = {
   histories: ReadonlyMap<string, History>;
   /** The stored values that failed to load. They stay in storage, untouched. */
   unreadable: readonly Unreadable[];
+  /** The banner about them was closed. It returns at the next start. */
+  unreadableDismissed: boolean;
   /** The last attempt to save failed, so some changes exist only in memory. */
   saveFailed: boolean;
+  openedFile: OpenedFile | null;
 };
 
 /** What every action works on. */
@@ -45,6 +52,8 @@ export function createStore(device: Pick<Device, 'language'>): Store {
     bookmarks: ref(new Map()),
     histories: ref(new Map()),
     unreadable: ref([]),
+    unreadableDismissed: false,
     saveFailed: false,
+    openedFile: null,
   });
 }

@@ -3,6 +3,7 @@ import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useLayoutEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frame, type FrameProps } from './frame';
+import { StorageBanner } from './storage-banner';
 
 type Props = FrameProps & {
   title: string;
@@ -21,10 +22,13 @@ export function Screen({ title, headerRight, ...frame }: Props) {
   }, [navigation, title, headerRight]);
 
   return (
-    <Frame
-      {...frame}
-      bottomInset={tabBarHeight === undefined ? insets.bottom : 0}
-      bottomGap={tabBarHeight}
-    />
+    <>
+      <StorageBanner />
+      <Frame
+        {...frame}
+        bottomInset={tabBarHeight === undefined ? insets.bottom : 0}
+        bottomGap={tabBarHeight}
+      />
+    </>
   );
 }

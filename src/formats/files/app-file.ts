@@ -23,6 +23,7 @@ export type Limit = keyof typeof LIMITS;
 
 /** Why a file can't be read. `detail` is for developers, and is in English. */
 export type Refusal =
+  | { cause: 'unreachable' }
   | { cause: 'foreign' }
   | { cause: 'damaged'; detail: string }
   | { cause: 'newerVersion' }

@@ -13,6 +13,9 @@ import { ruleFields, tableFields } from './fields';
 import { personSchema } from './member-schema';
 import { hasNoRepeats, id, listById, timestamp, type EveryField } from './schema-parts';
 
+/** A table's id goes into routes, where "new" is taken and signs such as % and / don't survive. */
+const tableId = z.string().check(z.regex(/^(?!new$)[\p{L}\p{N} _-]+$/u, 'Not a usable table id'));
+
 const turnNumber = z.int().check(z.gte(0), z.lte(TURN_COUNT.max));
 
 const forbiddenPair = z
@@ -51,7 +54,7 @@ const turn = z.object({
 
 /** `resting` and `hasViolations` are left out: both are worked out from the slots when needed. */
 const table = z.object({
-  id,
+  id: tableId,
   title: tableFields.title,
   eventDate: tableFields.eventDate,
   timing: z.optional(tableFields.timing),
@@ -71,8 +74,12 @@ export const tableSchema: z.ZodMiniType<RotationTable> = z.pipe(
     z.refine(knowsEveryone, 'A member is missing from memberSnapshot'),
     z.refine(hasNobodyTwiceInATurn, 'A member holds two slots in one turn'),
   ),
-  z.transform(toOwnConventions),
+  z.transform((checked) => toOwnConventions(checked)),
 );
+
+export function isSoundTable(table: RotationTable): boolean {
+  return tableSchema.safeParse(table).success;
+}
 
 function playersIn({ slots }: Turn): string[] {
   return slots.map(({ memberId }) => memberId).filter((memberId) => memberId !== null);

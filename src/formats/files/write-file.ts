@@ -3,8 +3,8 @@ import { defaultSettings } from '../../domain/settings';
 import type { RotationTable } from '../../domain/table';
 import { violationsOf } from '../../domain/violations';
 import { refuse, SCHEMA_VERSION, type AppFile, type Refused, type Transfer } from './app-file';
-import { readJson } from './read-file';
-import { bytesOf, MAX_FILE_BYTES } from './sizes';
+import { exceededSize, readJson } from './read-file';
+import { bytesOf } from './sizes';
 
 export type WriteResult = { ok: true; text: string } | Refused;
 
@@ -12,17 +12,14 @@ export type WriteResult = { ok: true; text: string } | Refused;
 export type Audience = 'families' | 'organiser';
 
 export function writeTableFile(table: RotationTable, audience: Audience, now: Date): WriteResult {
-  const shared = audience === 'families' ? withoutPairs(table) : table;
-  return write('table', { table: asInTableFile(shared) }, now);
+  return write(
+    { kind: 'table', table: audience === 'families' ? withoutPairs(table) : table },
+    now,
+  );
 }
 
 export function writeTransferFile({ members, tables, settings }: Transfer, now: Date): WriteResult {
-  const content = {
-    members,
-    tables: tables.map(withViolationMark),
-    settings: { ...settings, schemaVersion: SCHEMA_VERSION },
-  };
-  return write('transfer', content, now);
+  return write({ kind: 'transfer', members, tables, settings }, now);
 }
 
 /** The table with the two fields that the app works out rather than keeps. */
@@ -31,21 +28,30 @@ export function asInTableFile(table: RotationTable) {
   return { ...withViolationMark(table), turns };
 }
 
+/** Refuses what import would refuse: a backup that can't be restored is worse than an error now. */
+function write(file: AppFile, now: Date): WriteResult {
+  const heading = { kind: file.kind, schemaVersion: SCHEMA_VERSION, exportedAt: now.toISOString() };
+  const readBack = readJson({ ...heading, ...file }, defaultSettings(null));
+  if (!readBack.ok) return readBack;
+
+  const text = JSON.stringify({ ...heading, ...contentOf(file) });
+  const limit = exceededSize(file, bytesOf(text).length);
+  return limit ? refuse({ cause: 'tooLarge', limit }) : { ok: true, text };
+}
+
+function contentOf(file: AppFile) {
+  if (file.kind === 'table') return { table: asInTableFile(file.table) };
+  return {
+    members: file.members,
+    tables: file.tables.map(withViolationMark),
+    settings: { ...file.settings, schemaVersion: SCHEMA_VERSION },
+  };
+}
+
 function withViolationMark(table: RotationTable) {
   return { ...table, hasViolations: violationsOf(table).length > 0 };
 }
 
 function withoutPairs(table: RotationTable): RotationTable {
   return { ...table, rules: { ...table.rules, forbiddenPairs: [] } };
-}
-
-/** Refuses what import would refuse: a backup that can't be restored is worse than an error now. */
-function write(kind: AppFile['kind'], content: object, now: Date): WriteResult {
-  const json = { kind, schemaVersion: SCHEMA_VERSION, exportedAt: now.toISOString(), ...content };
-  const text = JSON.stringify(json);
-  const byteCount = bytesOf(text).length;
-  if (byteCount > MAX_FILE_BYTES) return refuse({ cause: 'tooLarge', limit: 'fileMegabytes' });
-
-  const readBack = readJson(json, byteCount, defaultSettings(null));
-  return readBack.ok ? { ok: true, text } : readBack;
 }

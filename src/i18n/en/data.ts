@@ -1,1 +1,43 @@
-export const data = {};
+export const data = {
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  /** Each in its own language, so that it can be found from the other. */
+  languages: { ja: '日本語', en: 'English' },
+
+  backup: 'Backup and new phone',
+  exportAll: 'Export all data',
+  exportAllDetail:
+    "Your data isn't in the phone's cloud backup. This file is your backup, so keep it somewhere safe.",
+  exportAllPrivate: 'The file holds member notes and forbidden pairs. Never send it to families.',
+  transferFileName: (day: string) => `Hayashi Rota all data ${day}`,
+  exportLacks: 'The file will be incomplete',
+  exportLacksDetail: (what: string) => `It lacks what couldn't be loaded: ${what}.`,
+  exportAnyway: 'Export anyway',
+  importAll: 'Import all data',
+  importAllDetail: 'Restore a backup, or bring over the data from your old phone.',
+
+  received: 'Received tables',
+  openFileDetail: "For when tapping a file doesn't open this app.",
+
+  privacy: 'Privacy',
+  privacyStatement:
+    'This app collects nothing. It has no account and never goes online. Names and tables leave this phone only when you share them.',
+
+  storage: {
+    notSaved: "Your latest changes aren't saved",
+    notSavedAdvice: 'Keep the app open, free some space on the phone, then retry.',
+    notLoaded: (what: string) => `Couldn't load ${what}`,
+    notLoadedAdvice: 'Nothing has been deleted, and your new work is still saved.',
+    later: 'Later',
+    everything: 'your saved data',
+    members: 'the member list',
+    settings: 'your settings',
+    bookmarks: 'your place in Now and next',
+  },
+
+  crash: {
+    title: "This screen couldn't be shown",
+    message: 'Your members and tables are still on this phone. To be safe, export a copy of them.',
+  },
+};

@@ -1,3 +1,45 @@
 import type { data as en } from '../en/data';
 
-export const data: typeof en = {};
+export const data: typeof en = {
+  theme: 'テーマ',
+  themes: { system: '自動', light: 'ライト', dark: 'ダーク' },
+  language: '言語',
+  languages: { ja: '日本語', en: 'English' },
+
+  backup: 'バックアップ・機種変更',
+  exportAll: '全データを書き出す',
+  exportAllDetail:
+    'データは端末のクラウドバックアップに含まれません。書き出したファイルを大切に保管してください。',
+  exportAllPrivate:
+    'ファイルにはメモや「同じ番にしない2人」も含まれます。保護者やメンバーには送らないでください。',
+  transferFileName: (day) => `お囃子当番 全データ ${day}`,
+  exportLacks: '一部のデータは書き出せません',
+  exportLacksDetail: (what) => `読み込めなかったデータ（${what}）は、ファイルに含まれません。`,
+  exportAnyway: 'このまま書き出す',
+  importAll: '全データを取り込む',
+  importAllDetail: 'バックアップの復元や、前の端末からの引き継ぎに使います。',
+
+  received: '受け取った当番表',
+  openFileDetail: 'ファイルをタップしてもアプリが開かないときは、ここから選べます。',
+
+  privacy: 'プライバシー',
+  privacyStatement:
+    'このアプリは情報を一切収集しません。アカウント登録も通信もありません。ご自身で共有しない限り、名前や当番表が端末の外に出ることはありません。',
+
+  storage: {
+    notSaved: '変更を保存できていません',
+    notSavedAdvice: 'アプリは終了せず、端末の空き容量を増やしてから再試行してください。',
+    notLoaded: (what) => `${what}を読み込めませんでした`,
+    notLoadedAdvice: 'データは削除されていません。このまま作業しても保存されます。',
+    later: 'あとで',
+    everything: '保存データ',
+    members: 'メンバー一覧',
+    settings: '設定',
+    bookmarks: '当日の進行位置',
+  },
+
+  crash: {
+    title: '画面を表示できませんでした',
+    message: 'メンバーと当番表は端末に残っています。念のため、データを書き出しておくと安心です。',
+  },
+};

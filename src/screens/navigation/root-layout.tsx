@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from '../../state/app-context';
 import { ThemeProvider } from '../../ui/theme-provider';
+import { useTappedFiles } from '../import/use-open-file';
 import { CloseButton } from './close-button';
 
 const SHEET = { presentation: 'modal', headerLeft: () => <CloseButton /> } as const;
@@ -12,6 +13,7 @@ const SWIPES_SIDEWAYS = { fullScreenGestureEnabled: false };
 
 export function RootLayout() {
   const { loaded } = useStore();
+  useTappedFiles(loaded);
   // The router keeps the splash screen up until a navigator is drawn.
   if (!loaded) return null;
 

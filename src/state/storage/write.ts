@@ -1,7 +1,10 @@
-import { fitsInOneValue } from '../../formats/files/sizes';
+import { bytesOf } from '../../formats/files/sizes';
 import type { Disk } from './disk';
 import { nameOf, type Entry } from './entries';
 import { entryToJson } from './entry-json';
+
+/** Android writes a row of over 2 MiB without complaint, and then can't read it. Stay just under. */
+const READABLE_BYTES = 2_050_000;
 
 /** Makes storage hold `entries`, by writing those that changed. Tells whether all of it worked. */
 export async function saveEntries(disk: Disk, entries: readonly Entry[]): Promise<boolean> {
@@ -66,7 +69,8 @@ async function saveEntry(disk: Disk, entry: Entry, keys: readonly string[]): Pro
 
 async function write({ storage }: Disk, key: string, entry: Entry): Promise<void> {
   const json = entryToJson(entry);
-  if (!fitsInOneValue(json)) throw new Error(`${key} would be too large to read back`);
+  if (bytesOf(json).length > READABLE_BYTES)
+    throw new Error(`${key} would be too large to read back`);
   await storage.setItem(key, json);
 }
 

@@ -1,0 +1,32 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useStrings } from '../../ui/use-strings';
+import { useExportAll } from '../settings/use-export-all';
+
+/** Takes the place of a screen that threw. The store and the other screens carry on. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { common, data } = useStrings();
+  const exportAll = useExportAll();
+  useAnnouncement(data.crash.title);
+
+  return (
+    <Screen
+      title={common.appName}
+      footer={
+        <>
+          <Button icon="exportData" label={data.exportAll} onPress={exportAll} />
+          {router.canDismiss() ? (
+            <Button kind="main" label={common.backToTables} onPress={() => router.dismissTo('/')} />
+          ) : (
+            <Button kind="main" label={common.retry} onPress={retry} />
+          )}
+        </>
+      }
+    >
+      <EmptyState title={data.crash.title} message={data.crash.message} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { MAX_TABLES } from '../../domain/limits';
+import type { RotationTable } from '../../domain/table';
+import { useApp } from '../../state/app-context';
+import { importTable } from '../../state/import-actions';
+import { findTable, hasRoomForTable } from '../../state/table-actions';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { useOneAtATime } from '../../ui/use-one-at-a-time';
+import { useStrings } from '../../ui/use-strings';
+import { FileSummary } from './file-summary';
+import { ImportFrame } from './import-frame';
+import { TwoCopies } from './two-copies';
+import { useLeaveSheet } from './use-leave-sheet';
+
+export function TableImport({ table }: { table: RotationTable }) {
+  const app = useApp();
+  const { common, files } = useStrings();
+  const leave = useLeaveSheet();
+  const { run, busy } = useOneAtATime();
+  // Both are as the sheet found them: once imported, the table would meet itself.
+  const [existing] = useState(() => findTable(app.store, table.id));
+  const [isFull] = useState(() => !hasRoomForTable(app.store));
+
+  const importAs = (id: string) =>
+    run(async () => {
+      if (await importTable(app, { ...table, id })) app.device.announce(files.imported);
+      leave(() => router.replace({ pathname: '/tables/[id]', params: { id } }));
+    });
+
+  const actions = existing ? (
+    <Row wraps>
+      <Button
+        fills
+        label={files.table.keepBoth}
+        disabled={isFull}
+        onPress={() => importAs(app.device.newId())}
+      />
+      <Button fills kind="main" label={files.table.replace} onPress={() => importAs(table.id)} />
+    </Row>
+  ) : (
+    <Button
+      kind="main"
+      icon="importData"
+      label={files.import}
+      disabled={isFull}
+      onPress={() => importAs(table.id)}
+    />
+  );
+
+  const size = [
+    common.turnCount(table.turns.length),
+    common.memberCount(table.memberSnapshot.length),
+  ];
+  const details = [
+    table.eventDate && common.day(table.eventDate),
+    common.list(size),
+    existing ? null : files.table.lastChanged(common.moment(table.updatedAt)),
+  ].filter((detail) => detail !== null);
+
+  return (
+    <ImportFrame actions={actions} busy={busy}>
+      <FileSummary icon="tables" kind={files.table.kind} title={table.title} details={details} />
+      {existing && <TwoCopies onPhone={existing} inFile={table} />}
+      {isFull && (
+        <Notice tone={existing ? 'info' : 'problem'} title={common.tableLimit(MAX_TABLES)} />
+      )}
+    </ImportFrame>
+  );
+}
