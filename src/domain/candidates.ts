@@ -1,9 +1,9 @@
 import { clearSlot, slotAt } from './edits';
-import { fairShare, talliesElsewhere, toBalancedTable } from './fair-share';
 import { peopleOf } from './line-up';
 import type { Person } from './member';
 import { toPlayers } from './players';
 import { brokenRules, isInTurn, type RuleName } from './rules';
+import { statisticsOf } from './statistics';
 import type { RotationTable, SlotAddress } from './table';
 
 /** Someone who could be put in a slot, with all that speaks for and against it. */
@@ -39,7 +39,8 @@ export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candid
       broken: brokenRules(player, at.turn, slot.role, table.rules),
     };
   });
-  const surplus = turnsAboveShare(table);
+  const { members } = statisticsOf(table, table.rules.balanceWith);
+  const surplus = new Map(members.map(({ player, deviation }) => [player.id, deviation]));
   return candidates.sort(
     (a, b) => objections(a) - objections(b) || (surplus.get(a.id) ?? 0) - (surplus.get(b.id) ?? 0),
   );
@@ -48,18 +49,4 @@ export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candid
 /** Changing places counts for less than any broken rule. */
 function objections({ inTurn, broken }: Candidate): number {
   return broken.length + (inTurn ? 0.5 : 0);
-}
-
-/** By member id, over this table and those that it is balanced with. */
-function turnsAboveShare(table: RotationTable): Map<string, number> {
-  const everywhere = talliesElsewhere([...(table.rules.balanceWith ?? []), toBalancedTable(table)]);
-  const tallies = table.rules.memberIds.flatMap((id) => everywhere.get(id) ?? []);
-  const filled = tallies.reduce((sum, { played }) => sum + played, 0);
-  const everyonePresent = tallies.reduce((sum, { present }) => sum + present, 0);
-  return new Map(
-    tallies.map(({ memberId, played, present }) => [
-      memberId,
-      played - fairShare(filled, present, everyonePresent),
-    ]),
-  );
 }

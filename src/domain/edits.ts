@@ -92,6 +92,16 @@ export function labelTurn(table: RotationTable, index: number, text: string): Ro
   return withTurn(table, label === '' ? { index, slots: turn.slots } : { ...turn, label });
 }
 
+/** The turn in which to see what an edit did: `inView` if it changed, or else the first that did. */
+export function turnShowingChange(
+  before: RotationTable,
+  after: RotationTable,
+  inView: number,
+): number {
+  const changed = after.turns.filter((turn) => turn !== before.turns[turn.index]);
+  return changed.some(({ index }) => index === inView) ? inView : (changed[0]?.index ?? inView);
+}
+
 function slotHeldBy(table: RotationTable, turn: number, id: string | null): SlotAddress | null {
   const slot = table.turns[turn]?.slots.findIndex(({ memberId }) => memberId === id) ?? -1;
   return id === null || slot < 0 ? null : { turn, slot };

@@ -1,1 +1,92 @@
-export const table = {};
+import { common, counted } from './common';
+
+/** Turns are given by their indexes, which count from 0. */
+const turnList = (turns: readonly number[]) =>
+  `${turns.length === 1 ? 'turn' : 'turns'} ${turns.map((turn) => turn + 1).join(', ')}`;
+
+export const table = {
+  pager: {
+    slider: 'Turn',
+    position: (turn: number, count: number) => `Turn ${turn + 1} / ${count}`,
+    spokenPosition: (turn: number, count: number) => `Turn ${turn + 1} of ${count}`,
+    previous: 'Previous turn',
+    next: 'Next turn',
+  },
+  pinned: 'Pinned',
+  edited: 'Edited',
+  showAll: (count: number) => `Show all ${count}`,
+  undone: 'Undone',
+  redone: 'Redone',
+
+  actions: {
+    edit: 'Edit',
+    share: 'Share',
+    pdf: 'PDF',
+    exportPdf: 'Export PDF',
+    now: 'Now and next',
+    overview: 'Whole table',
+    statistics: 'Statistics',
+    placement: 'Member placement',
+    left: 'Someone left',
+    arrived: 'Someone arrived',
+    rules: 'Title and rules',
+    regenerate: 'Regenerate',
+  },
+
+  edit: {
+    title: 'Edit table',
+    hint: 'Tap a slot to change it. Edits are saved at once.',
+    slotHint: 'Changes who plays here',
+    addSlot: 'Add a slot',
+    addSlotOf: (role: string) => `Add a slot: ${role}`,
+  },
+
+  picker: {
+    pin: 'Pin',
+    unpin: 'Unpin',
+    swap: 'Swap turns',
+    clear: 'Clear slot',
+    remove: 'Remove slot',
+    count: common.turnCount,
+    plays: (turns: readonly number[]) =>
+      turns.length === 0 ? 'Not playing yet' : `Plays ${turnList(turns)}`,
+    inTurn: 'Already in this turn: tap to swap',
+  },
+
+  swap: {
+    hint: 'Choose a slot in another turn. The two change places.',
+    nobody: 'There is no slot to swap with',
+    back: 'Back to members',
+    objection: (name: string, rule: string) => `${name}: ${rule}`,
+  },
+
+  label: {
+    add: 'Add a place',
+    change: 'Change the place',
+    field: 'Place or short note',
+    example: 'e.g. Shrine gate',
+    hint: 'It shows wherever this turn does, on the PDF too.',
+    tooLong: (limit: number) => `Shorten it to ${counted(limit, 'character')}`,
+  },
+
+  warning: {
+    breaksRule: 'This breaks a rule',
+    removesPin: 'This removes a pin',
+    breach: (name: string, rule: string, turns: readonly number[]) =>
+      `${name}: ${rule} (${turnList(turns)})`,
+    lostPin: (name: string, turn: number) => `${name} will be unpinned from ${turnList([turn])}`,
+    override: 'Change anyway',
+  },
+
+  /** What a screen reader says once an edit is made. */
+  done: {
+    placed: (name: string) => `${name} placed`,
+    swapped: 'Swapped',
+    cleared: 'Slot cleared',
+    added: 'Slot added',
+    removed: 'Slot removed',
+    pinned: 'Pinned',
+    unpinned: 'Unpinned',
+    labelled: 'Place saved',
+  },
+};

@@ -1,5 +1,44 @@
+import type { RotationTable } from '../../domain/table';
+import { useStore } from '../../state/app-context';
+import { historyOf } from '../../state/table-actions';
 import { Screen } from '../../ui/screen';
+import { GapsNotice } from '../generation/gaps-notice';
+import { HistoryButtons } from '../turn-pager/history-buttons';
+import { PagerControls } from '../turn-pager/pager-controls';
+import { TurnPage } from '../turn-pager/turn-page';
+import { TurnPager } from '../turn-pager/turn-pager';
+import { usePaging } from '../turn-pager/use-paging';
+import { TableActions } from './table-actions';
+import { TableFacts } from './table-facts';
 
-export function TableDetailScreen() {
-  return <Screen title="PLACEHOLDER">{null}</Screen>;
+export function TableDetailScreen({ table }: { table: RotationTable }) {
+  const paging = usePaging(table);
+  const { past, future } = historyOf(useStore(), table.id);
+  const hasHistory = past.length + future.length > 0;
+
+  return (
+    <Screen
+      title={table.title}
+      headerRight={hasHistory && <HistoryButtons table={table} paging={paging} />}
+      scrolls={false}
+      footer={
+        <>
+          <PagerControls count={table.turns.length} paging={paging} />
+          <TableActions table={table} turn={paging.turn} />
+        </>
+      }
+    >
+      <TurnPager
+        turns={table.turns}
+        paging={paging}
+        header={
+          <>
+            <TableFacts table={table} />
+            <GapsNotice table={table} />
+          </>
+        }
+        renderPage={(turn) => <TurnPage table={table} turn={turn} />}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,98 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { addSlot, hasRoomForSlot, newSlotPosition } from '../../domain/edits';
+import type { Role } from '../../domain/roles';
+import type { RotationTable, SlotAddress, Turn } from '../../domain/table';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useStrings } from '../../ui/use-strings';
+import { GapsNotice } from '../generation/gaps-notice';
+import { HistoryButtons } from '../turn-pager/history-buttons';
+import { PagerControls } from '../turn-pager/pager-controls';
+import { TurnPage } from '../turn-pager/turn-page';
+import { TurnPager } from '../turn-pager/turn-pager';
+import { usePaging, type Paging } from '../turn-pager/use-paging';
+import { AddSlot } from './add-slot';
+import { LabelSheet } from './label-sheet';
+import { SlotSheet } from './slot-sheet';
+import { useEdit } from './use-edit';
 
-export function TableEditScreen() {
-  return <Screen title="PLACEHOLDER">{null}</Screen>;
+export function TableEditScreen({ table }: { table: RotationTable }) {
+  const words = useStrings().table;
+  const paging = usePaging(table);
+  const edit = useEdit(table);
+  const [openSlot, setOpenSlot] = useState<SlotAddress | null>(null);
+  const [turnToLabel, setTurnToLabel] = useState<Turn | null>(null);
+
+  function addAndOpen(turn: Turn, role: Role) {
+    edit(addSlot(table, turn.index, role), words.done.added, () =>
+      setOpenSlot({ turn: turn.index, slot: newSlotPosition(turn, role) }),
+    );
+  }
+
+  const renderPage = (turn: Turn) => (
+    <TurnPage
+      table={table}
+      turn={turn}
+      onPressSlot={setOpenSlot}
+      headingAction={
+        <IconButton
+          icon="place"
+          label={turn.label ? words.label.change : words.label.add}
+          onPress={() => setTurnToLabel(turn)}
+        />
+      }
+      slotsAction={hasRoomForSlot(turn) && <AddSlot onAdd={(role) => addAndOpen(turn, role)} />}
+    />
+  );
+
+  const header = (
+    <>
+      <Text variant="detail" color="muted">
+        {words.edit.hint}
+      </Text>
+      <GapsNotice table={table} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={words.edit.title}
+      scrolls={false}
+      footer={<Footer table={table} paging={paging} />}
+    >
+      <TurnPager turns={table.turns} paging={paging} header={header} renderPage={renderPage} />
+      {openSlot && (
+        <SlotSheet table={table} at={openSlot} edit={edit} onClose={() => setOpenSlot(null)} />
+      )}
+      {turnToLabel && (
+        <LabelSheet
+          table={table}
+          turn={turnToLabel}
+          edit={edit}
+          onClose={() => setTurnToLabel(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Footer({ table, paging }: { table: RotationTable; paging: Paging }) {
+  const { common } = useStrings();
+  // Straight after Generate there is no detail screen to go back to, and this opens one instead.
+  const showTable = () =>
+    router.dismissTo({ pathname: '/tables/[id]', params: { id: table.id, turn: paging.turn } });
+
+  return (
+    <>
+      <PagerControls count={table.turns.length} paging={paging} />
+      <Row>
+        <HistoryButtons table={table} paging={paging} />
+        <Button fills kind="main" label={common.done} onPress={showTable} />
+      </Row>
+    </>
+  );
 }

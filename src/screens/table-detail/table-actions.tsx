@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { RotationTable } from '../../domain/table';
+import { Row } from '../../ui/layout';
+import { Menu, type MenuItem } from '../../ui/menu';
+import { ToolButton } from '../../ui/tool-button';
+import { useStrings } from '../../ui/use-strings';
+import { SearchProgress } from '../generation/search-progress';
+import { useRegenerate } from '../generation/use-regenerate';
+import { useExportPdf } from '../share/use-export-pdf';
+
+/** `turn` is the one in view: editing and re-planning start there. */
+export function TableActions({ table, turn }: { table: RotationTable; turn: number }) {
+  const t = useStrings();
+  const words = t.table.actions;
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { regenerate, search } = useRegenerate(table);
+  const exportPdf = useExportPdf(table);
+
+  function opens(screen: string, params?: { turn: number }) {
+    return () =>
+      router.navigate({ pathname: `/tables/[id]/${screen}`, params: { id: table.id, ...params } });
+  }
+
+  const more: MenuItem[] = [
+    { icon: 'overview', title: words.overview, onPress: opens('overview') },
+    { icon: 'statistics', title: words.statistics, onPress: opens('statistics') },
+    { icon: 'member', title: words.placement, onPress: opens('placement') },
+    { icon: 'left', title: words.left, onPress: opens('left', { turn }) },
+    { icon: 'arrived', title: words.arrived, onPress: opens('arrived', { turn }) },
+    { icon: 'rules', title: words.rules, onPress: opens('rules') },
+    { icon: 'regenerate', title: words.regenerate, onPress: regenerate },
+  ];
+
+  return (
+    <>
+      <SearchProgress search={search} />
+      <Row gap="xs">
+        <ToolButton icon="edit" label={words.edit} onPress={opens('edit', { turn })} />
+        <ToolButton icon="share" label={words.share} onPress={opens('share')} />
+        <ToolButton
+          icon="print"
+          label={words.pdf}
+          spokenLabel={words.exportPdf}
+          onPress={exportPdf}
+        />
+        <ToolButton icon="now" label={words.now} onPress={opens('now')} />
+        <ToolButton icon="more" label={t.common.more} onPress={() => setMenuOpen(true)} />
+      </Row>
+      {menuOpen && <Menu title={table.title} items={more} onClose={() => setMenuOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { candidatesForSlot, isEligible, type Candidate } from '../../domain/candidates';
+import type { RotationTable, SlotAddress } from '../../domain/table';
+import { Badge } from '../../ui/badge';
+import { PeopleList } from '../../ui/people-list';
+import { Text } from '../../ui/text';
+import { useStrings } from '../../ui/use-strings';
+import { useTableNames } from '../../ui/use-table-names';
+import { Reasons } from '../turn-pager/reasons';
+import { ChoiceRow } from './choice-row';
+
+type Props = {
+  table: RotationTable;
+  at: SlotAddress;
+  intro: ReactNode;
+  onPick(memberId: string): void;
+};
+
+export function CandidateList({ table, at, intro, onPick }: Props) {
+  const { nameOf } = useTableNames(table);
+  const candidates = useMemo(
+    () => candidatesForSlot(table, at).map((person) => ({ ...person, name: nameOf(person.id) })),
+    [table, at, nameOf],
+  );
+  return (
+    <PeopleList
+      people={candidates}
+      intro={intro}
+      renderPerson={(candidate) => <CandidateRow candidate={candidate} onPick={onPick} />}
+    />
+  );
+}
+
+type RowProps = Pick<Props, 'onPick'> & { candidate: Candidate };
+
+const CandidateRow = memo(function CandidateRow({ candidate, onPick }: RowProps) {
+  const { common, table } = useStrings();
+  const { id, name, grade, turns, inTurn, broken } = candidate;
+  const eligible = isEligible(candidate);
+  const count = table.picker.count(turns.length);
+  const reasons = broken.map((rule) => common.rules[rule]);
+
+  return (
+    <ChoiceRow
+      spokenLabel={common.list([name, count, ...(inTurn ? [table.picker.inTurn] : []), ...reasons])}
+      name={name}
+      detail={`${common.grades[grade]} · ${table.picker.plays(turns)}`}
+      greyed={!eligible}
+      badge={<Badge tone={eligible ? 'accent' : 'plain'} text={count} />}
+      onPress={() => onPick(id)}
+    >
+      {inTurn && <Text variant="label">{table.picker.inTurn}</Text>}
+      <Reasons reasons={reasons} />
+    </ChoiceRow>
+  );
+});

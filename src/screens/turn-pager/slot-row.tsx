@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { slotAt } from '../../domain/edits';
+import type { Person } from '../../domain/member';
+import type { RotationTable, SlotAddress } from '../../domain/table';
+import { violationsOf } from '../../domain/violations';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SIZE, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useStrings } from '../../ui/use-strings';
+import { useTheme } from '../../ui/use-theme';
+import { Reasons } from './reasons';
+
+type Props = {
+  table: RotationTable;
+  at: SlotAddress;
+  /** The occupant, under the name to show. */
+  person: Person | undefined;
+  onPress?(at: SlotAddress): void;
+};
+
+export function SlotRow({ table, at, person, onPress }: Props) {
+  const { common, table: words } = useStrings();
+  const { colors } = useTheme();
+  const slot = slotAt(table, at);
+  if (!slot) return null;
+
+  const reasons = violationsOf(table)
+    .filter((violation) => violation.turn === at.turn && violation.slot === at.slot)
+    .map(({ rule }) => common.rules[rule]);
+  const label = common.list([
+    words.pager.spokenPosition(at.turn, table.turns.length),
+    common.roles[slot.role].toLowerCase(),
+    person?.name ?? common.emptySlot,
+    ...(slot.pinned ? [words.pinned] : []),
+    ...reasons,
+  ]);
+  const style = [
+    styles.row,
+    { backgroundColor: reasons.length > 0 ? colors.problemSoft : colors.surface },
+  ];
+  const content = (
+    <>
+      <View style={styles.fills}>
+        <Occupant person={person} />
+        <Reasons reasons={reasons} />
+      </View>
+      {slot.pinned && <Icon name="pin" color="accent" />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      label={label}
+      accessibilityHint={words.edit.slotHint}
+      onPress={() => onPress(at)}
+      style={style}
+    >
+      {content}
+      <Icon name="next" color="outline" />
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={style}>
+      {content}
+    </View>
+  );
+}
+
+function Occupant({ person }: Pick<Props, 'person'>) {
+  const { common } = useStrings();
+  return person ? (
+    <Row wraps style={styles.occupant}>
+      <Text variant="name">{person.name}</Text>
+      <Text variant="detail" color="muted">
+        {common.grades[person.grade]}
+      </Text>
+    </Row>
+  ) : (
+    <Row>
+      <Icon name="emptySlot" color="problem" />
+      <Text variant="title" color="problem">
+        {common.emptySlot}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.target,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.s,
+  },
+  fills: { flex: 1 },
+  occupant: { alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,29 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
+import { timeAndPlace } from '../../domain/line-up';
+import type { RotationTable } from '../../domain/table';
+import { useApp } from '../../state/app-context';
+import { useStrings } from '../../ui/use-strings';
+
+export type Paging = { turn: number; goTo(turn: number): void };
+
+/** The turn in view. It lives in the route's `turn`, so that other screens can come back to one. */
+export function usePaging(table: RotationTable): Paging {
+  const { device } = useApp();
+  const t = useStrings();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const params = useLocalSearchParams<{ turn?: string }>();
+  const count = table.turns.length;
+  // A link can hold anything, and an undo can take the turn away.
+  const turn = Math.max(0, Math.min(Math.trunc(Number(params.turn)) || 0, count - 1));
+
+  function goTo(index: number) {
+    const target = table.turns[index];
+    if (!target || index === turn) return;
+    navigation.setParams({ turn: String(index) });
+    const spoken = [t.table.pager.spokenPosition(index, count), timeAndPlace(table, target)];
+    device.announce(t.common.list(spoken.filter(Boolean)));
+  }
+
+  return { turn, goTo };
+}
