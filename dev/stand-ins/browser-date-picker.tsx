@@ -5,12 +5,12 @@ import './browser-dialog.css';
 const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 
 export function BrowserDatePicker(props: DateTimePickerProps) {
-  const { mode, label, initial, doneLabel, onPick, onCancel } = props;
+  const { mode, label, initial, doneLabel, cancelLabel, onPick, onCancel } = props;
   const parts = { date: calendarDayOf(initial), time: timeOfDayOf(initial) };
 
   function pick(form: FormData) {
-    const { date, time } = { ...parts, [mode]: String(form.get(mode)) };
-    onPick(localDate(date, time));
+    const typed = String(form.get(mode));
+    onPick(mode === 'date' ? localDate(typed, parts.time) : localDate(parts.date, typed));
   }
 
   return (
@@ -19,6 +19,9 @@ export function BrowserDatePicker(props: DateTimePickerProps) {
         <h2>{label}</h2>
         <input type={mode} name={mode} aria-label={label} defaultValue={parts[mode]} required />
         <button>{doneLabel}</button>
+        <button type="button" onClick={onCancel}>
+          {cancelLabel}
+        </button>
       </form>
     </dialog>
   );

@@ -20,6 +20,8 @@ export const browserDevice: Device = {
   ask: askInDialog,
   announce: (message) => console.info(`Screen reader: ${message}`),
   DateTimePicker: BrowserDatePicker,
+  setAppearance: (_theme, backgroundColor) =>
+    Object.assign(document.body.style, { backgroundColor }),
   keepAwake: () => () => {},
   onLeaveForeground(listener) {
     const tellIfHidden = () => document.hidden && listener();

@@ -21,6 +21,8 @@ export type Device = {
   /** The system's picker. It is open for as long as it is rendered. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 
+  /** Makes what the system draws, such as alerts and the ground behind screens, match the theme. */
+  setAppearance(theme: 'system' | 'light' | 'dark', backgroundColor: string): void;
   keepAwake(): Stop;
   onLeaveForeground(listener: () => void): Stop;
 
@@ -78,6 +80,7 @@ export type DateTimePickerProps = {
   scheme: 'light' | 'dark';
   accentColor: string;
   doneLabel: string;
+  cancelLabel: string;
   onPick(date: Date): void;
   onCancel(): void;
 };

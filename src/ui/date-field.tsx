@@ -61,6 +61,7 @@ export function DateField({ mode, value, onChange, ...words }: Props) {
           scheme={scheme}
           accentColor={colors.accent}
           doneLabel={common.done}
+          cancelLabel={common.cancel}
           onPick={(date) => change(mode === 'date' ? calendarDayOf(date) : timeOfDayOf(date))}
           onCancel={() => setOpenAt(null)}
         />

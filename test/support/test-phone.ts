@@ -60,6 +60,9 @@ export function createTestPhone({ language = 'en', storage = createMemoryStorage
       });
       return null;
     },
+    setAppearance(theme) {
+      phone.theme = theme;
+    },
     keepAwake() {
       phone.isKeptAwake = true;
       return () => {
@@ -87,6 +90,7 @@ export function createTestPhone({ language = 'en', storage = createMemoryStorage
     sharedTexts: [] as string[],
     sharedPdfs: [] as PrintedPage[],
     announcements: [] as string[],
+    theme: 'system',
     isKeptAwake: false,
     datePicker: null as DateTimePickerProps | null,
     /** Every alert that waits for an answer, the one in front last. */
