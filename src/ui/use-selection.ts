@@ -1,0 +1,16 @@
+import { useCallback, useState } from 'react';
+
+/** What is ticked in a list. `toggle` never changes, so memoised rows can take it. */
+export function useSelection(initial: Iterable<string> = []) {
+  const [selected, setSelected] = useState<ReadonlySet<string>>(() => new Set(initial));
+
+  const toggle = useCallback((key: string) => {
+    setSelected((before) => {
+      const after = new Set(before);
+      if (!after.delete(key)) after.add(key);
+      return after;
+    });
+  }, []);
+
+  return { selected, toggle, select: (keys: Iterable<string>) => setSelected(new Set(keys)) };
+}
