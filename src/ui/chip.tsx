@@ -12,10 +12,12 @@ type Props = {
   role: 'radio' | 'checkbox';
   checked: boolean;
   onPress(): void;
+  /** Shares the width of a row. */
+  fills?: boolean;
   leading?: ReactNode;
 };
 
-export function Chip({ label, role, checked, onPress, leading }: Props) {
+export function Chip({ label, role, checked, onPress, fills, leading }: Props) {
   const { colors } = useTheme();
   const look = checked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -26,7 +28,7 @@ export function Chip({ label, role, checked, onPress, leading }: Props) {
       role={role}
       aria-checked={checked}
       onPress={onPress}
-      style={[styles.chip, look]}
+      style={[styles.chip, fills && styles.fills, look]}
     >
       {leading}
       <Text variant="label" color={checked ? 'onAccent' : 'text'}>
@@ -42,7 +44,7 @@ type ChoiceProps<Value> = {
   options: readonly Value[];
   labelOf(option: Value): string;
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 /** One choice among a few, all in view. */
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: BORDER.thin,
   },
+  fills: { flexGrow: 1 },
 });

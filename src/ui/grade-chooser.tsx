@@ -1,14 +1,21 @@
-import { GRADES, type Grade } from '../domain/grades';
+import { StyleSheet } from 'react-native';
+import type { Grade } from '../domain/grades';
 import { Chip } from './chip';
 import { Column, Row } from './layout';
 import { useStrings } from './use-strings';
 
-/** Each starts a row of its own, so that a grade is found by its school. */
-const FIRST_IN_ROW: readonly Grade[] = ['Preschool', 'E1', 'J1', 'Adult'];
-
-const ROWS = FIRST_IN_ROW.map((first) => GRADES.indexOf(first)).map((start, row, starts) =>
-  GRADES.slice(start, starts[row + 1]),
-);
+/** Rows by school, each in halves, so that a narrow screen breaks a row evenly. */
+const ROWS: Grade[][][] = [
+  [
+    ['E1', 'E2', 'E3'],
+    ['E4', 'E5', 'E6'],
+  ],
+  [
+    ['J1', 'J2', 'J3'],
+    ['H1', 'H2', 'H3'],
+  ],
+  [['Preschool'], ['Adult']],
+];
 
 type Props = {
   /** Names the group for screen readers. */
@@ -19,21 +26,29 @@ type Props = {
 
 export function GradeChooser({ label, value, onChange }: Props) {
   const { grades } = useStrings().common;
+  const chip = (grade: Grade) => (
+    <Chip
+      key={grade}
+      fills
+      role="radio"
+      label={grades[grade]}
+      checked={grade === value}
+      onPress={() => onChange(grade)}
+    />
+  );
   return (
     <Column role="radiogroup" aria-label={label}>
-      {ROWS.map((row) => (
-        <Row key={row[0]} wraps>
-          {row.map((grade) => (
-            <Chip
-              key={grade}
-              role="radio"
-              label={grades[grade]}
-              checked={grade === value}
-              onPress={() => onChange(grade)}
-            />
+      {ROWS.map((halves) => (
+        <Row key={halves.join()} wraps>
+          {halves.map((half) => (
+            <Row key={half.join()} style={styles.half}>
+              {half.map(chip)}
+            </Row>
           ))}
         </Row>
       ))}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '48%' } });
