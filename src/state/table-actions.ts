@@ -1,5 +1,6 @@
 import { ref } from 'valtio';
-import { MAX_TABLES } from '../domain/limits';
+import { MAX_LENGTH, MAX_TABLES } from '../domain/limits';
+import { lengthOf } from '../domain/names';
 import type { RotationTable } from '../domain/table';
 import type { App, History, Store } from './store';
 
@@ -24,6 +25,12 @@ export function addTable({ store, device }: App, table: RotationTable): Rotation
   const added = { ...table, id: device.newId(), createdAt: now, updatedAt: now };
   store.tables = ref([...store.tables, added]);
   return added;
+}
+
+/** The copy's title ends in `suffix`, and is cut to make room for it. */
+export function duplicateTable(app: App, table: RotationTable, suffix: string): RotationTable {
+  const stem = [...table.title].slice(0, MAX_LENGTH.title - lengthOf(suffix)).join('');
+  return addTable(app, { ...table, title: stem + suffix });
 }
 
 /** Stores the next value of an existing table, as one step that can be undone. */

@@ -16,9 +16,9 @@ const TONES = {
   problem: { ink: 'problem', soft: 'problemSoft' },
 } as const;
 
-type Props = { text: string; tone?: keyof typeof TONES; icon?: IconName };
+export type BadgeProps = { text: string; tone?: keyof typeof TONES; icon?: IconName };
 
-export function Badge({ text, tone = 'plain', icon }: Props) {
+export function Badge({ text, tone = 'plain', icon }: BadgeProps) {
   const { colors } = useTheme();
   const { ink, soft } = TONES[tone];
   return (

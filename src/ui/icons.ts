@@ -50,6 +50,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 /** Icons by what they mean here. */
 export const ICONS = {
@@ -104,6 +106,8 @@ export const ICONS = {
   undo: Undo2,
   unfold: ChevronDown,
   unpin: PinOff,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
 };
 
 export type IconName = keyof typeof ICONS;

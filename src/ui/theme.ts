@@ -42,25 +42,28 @@ const dark: Colors = {
   scrim: '#000000B3',
 };
 
-export type Theme = { scheme: Scheme; colors: Colors; roles: Record<Role, Tint> };
+/** `solid` is for bars and bands, which carry no text. */
+type RoleColors = Tint & { solid: string };
+
+export type Theme = { scheme: Scheme; colors: Colors; roles: Record<Role, RoleColors> };
 
 export const THEME: Record<Scheme, Theme> = {
   light: {
     scheme: 'light',
     colors: light,
     roles: {
-      bell: { ink: '#5C4100', soft: '#F8E7B0' },
-      drum: { ink: '#0A4D45', soft: '#D3EDE3' },
-      largeDrum: { ink: '#542A80', soft: '#ECE1F8' },
+      bell: { ink: '#5C4100', soft: '#F8E7B0', solid: '#A87900' },
+      drum: { ink: '#0A4D45', soft: '#D3EDE3', solid: '#17857A' },
+      largeDrum: { ink: '#542A80', soft: '#ECE1F8', solid: '#7A4BB0' },
     },
   },
   dark: {
     scheme: 'dark',
     colors: dark,
     roles: {
-      bell: { ink: '#F3DE8A', soft: '#3A3315' },
-      drum: { ink: '#8FE3CE', soft: '#113A3A' },
-      largeDrum: { ink: '#DCC2FF', soft: '#37285C' },
+      bell: { ink: '#F3DE8A', soft: '#3A3315', solid: '#E3C65A' },
+      drum: { ink: '#8FE3CE', soft: '#113A3A', solid: '#4FC4AB' },
+      largeDrum: { ink: '#DCC2FF', soft: '#37285C', solid: '#B08BEB' },
     },
   },
 };
@@ -74,6 +77,7 @@ export const BORDER = { thin: 1, thick: 2, band: 6 } as const;
 export const SIZE = {
   target: 48,
   mainButton: 56,
+  tabBar: 60,
   smallIcon: 18,
   icon: 22,
   largeIcon: 30,

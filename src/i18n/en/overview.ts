@@ -1,1 +1,5 @@
-export const overview = {};
+export const overview = {
+  title: 'Whole table',
+  zoomOut: 'Zoom out',
+  zoomIn: 'Zoom in',
+};

@@ -1,3 +1,31 @@
 import type { tableList as en } from '../en/table-list';
 
-export const tableList: typeof en = {};
+export const tableList: typeof en = {
+  newTable: '当番表を作る',
+  openFile: 'ファイルを開く',
+  empty: '当番表はまだありません',
+  emptyWithMembers: '最初の当番表を作りましょう。受け取ったファイルも開けます。',
+  emptyWithoutMembers: 'メンバーを登録して、当番表を作りましょう。受け取ったファイルも開けます。',
+  search: 'タイトルで検索',
+  sortAndFilter: '並べ替え・絞り込み',
+  sort: '並べ替え',
+  sorts: {
+    dateNew: '日付が新しい順',
+    dateOld: '日付が古い順',
+    title: 'タイトル順',
+    updated: '更新が新しい順',
+  },
+  eventDate: '開催日',
+  from: 'この日から',
+  to: 'この日まで',
+  rangeBackwards: '「この日から」以降の日付を選んでください。',
+  undatedHidden: '日付で絞り込むと、日付のない当番表は表示されません。',
+  dateRange: (from, to) => `${from}〜${to}`,
+  noDate: '日付なし',
+  actionsFor: (title) => `${title}の操作`,
+  duplicate: '複製',
+  copySuffix: 'のコピー',
+  duplicated: (title) => `「${title}」を作りました`,
+  confirmDelete: (title) => `「${title}」を削除しますか？`,
+  deleteIsFinal: '削除すると元に戻せません。',
+};

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
-import { SPACE, TYPE } from '../../ui/theme';
+import { SIZE, SPACE, TYPE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 
@@ -13,6 +14,7 @@ const TABS = [
 export function TabsLayout() {
   const { tabs } = useStrings().common;
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
@@ -23,7 +25,9 @@ export function TabsLayout() {
         headerRightContainerStyle: { paddingRight: SPACE.xs },
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: colors.accentSoft,
-        tabBarStyle: { backgroundColor: colors.surface },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: TYPE.caption,
+        tabBarStyle: { backgroundColor: colors.surface, height: SIZE.tabBar + insets.bottom },
       }}
     >
       {TABS.map(({ route, name }) => (

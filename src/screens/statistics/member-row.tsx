@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StandOutReason } from '../../assigner/advice/stand-outs';
+import type { Person } from '../../domain/member';
+import { ROLES } from '../../domain/roles';
+import { standsOut, type MemberStatistics } from '../../domain/statistics';
+import type { Strings } from '../../i18n/strings';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useStrings } from '../../ui/use-strings';
+import { useTheme } from '../../ui/use-theme';
+import { Columns } from './columns';
+
+type Props = {
+  tableId: string;
+  person: Person;
+  counts: MemberStatistics;
+  reason: StandOutReason | undefined;
+  /** The highest total of anyone, which fills the bar. */
+  most: number;
+};
+
+export const MemberRow = memo(function MemberRow({ tableId, person, counts, reason, most }: Props) {
+  const t = useStrings();
+  const { colors } = useTheme();
+  const highlighted = standsOut(counts);
+  const notes = notesOn(counts, reason, t);
+
+  return (
+    <Touchable
+      label={t.common.list([person.name, ...spokenCounts(counts, t), ...notes])}
+      onPress={() =>
+        router.navigate({
+          pathname: '/tables/[id]/placement',
+          params: { id: tableId, member: person.id },
+        })
+      }
+      style={[styles.row, { backgroundColor: highlighted ? colors.accentSoft : colors.surface }]}
+    >
+      <Columns
+        name={<Text variant="strong">{person.name}</Text>}
+        renderRole={(role) => <Text variant="detail">{counts.byRole[role]}</Text>}
+        total={<Text variant="strong">{counts.total}</Text>}
+        rests={
+          <Text variant="detail" color="muted">
+            {counts.rests}
+          </Text>
+        }
+        deviation={
+          <Text
+            variant={highlighted ? 'label' : 'detail'}
+            color={highlighted ? 'accent' : 'muted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {signed(counts.deviation)}
+          </Text>
+        }
+      />
+      <Bar counts={counts} most={most} />
+      {notes.map((note) => (
+        <Text key={note} variant="detail" color="muted">
+          {note}
+        </Text>
+      ))}
+    </Touchable>
+  );
+});
+
+function Bar({ counts, most }: Pick<Props, 'counts' | 'most'>) {
+  const { colors, roles } = useTheme();
+  const parts = [
+    ...ROLES.map((role) => ({ turns: counts.byRole[role], color: roles[role].solid })),
+    { turns: counts.playedElsewhere, color: colors.outline },
+    { turns: most - counts.total, color: 'transparent' },
+  ];
+  return (
+    <View style={styles.bar}>
+      {parts
+        .filter(({ turns }) => turns > 0)
+        .map(({ turns, color }) => (
+          <View key={color} style={[styles.part, { flex: turns, backgroundColor: color }]} />
+        ))}
+    </View>
+  );
+}
+
+/** One decimal, with a sign unless it rounds to nothing. */
+function signed(deviation: number): string {
+  const size = Math.abs(deviation).toFixed(1);
+  if (size === '0.0') return size;
+  return deviation > 0 ? `+${size}` : `−${size}`;
+}
+
+function spokenCounts(counts: MemberStatistics, { common, statistics: words }: Strings): string[] {
+  return [
+    `${words.total} ${counts.total}`,
+    ...ROLES.map((role) => `${common.roles[role]} ${counts.byRole[role]}`),
+    `${words.rests} ${counts.rests}`,
+    `${words.deviation} ${signed(counts.deviation)}`,
+    ...(standsOut(counts) ? [words.highlighted] : []),
+  ];
+}
+
+function notesOn(
+  counts: MemberStatistics,
+  reason: StandOutReason | undefined,
+  t: Strings,
+): string[] {
+  const notes = [];
+  if (counts.away > 0) notes.push(t.statistics.awayFor(counts.away));
+  if (counts.playedElsewhere > 0) notes.push(t.statistics.playedElsewhere(counts.playedElsewhere));
+  if (reason) notes.push(reasonText(reason, t));
+  return notes;
+}
+
+function reasonText(reason: StandOutReason, { common, statistics: { reasons } }: Strings): string {
+  if (!('roles' in reason)) return reasons[reason.kind];
+  const roles = reason.roles.map((role) => common.roles[role]);
+  return reasons[reason.kind](roles, reason.players, reason.slots);
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  bar: { flexDirection: 'row', gap: SPACE.xxs, height: SPACE.s },
+  part: { borderRadius: RADIUS.tag },
+});
