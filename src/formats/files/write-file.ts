@@ -34,7 +34,8 @@ function write(file: AppFile, now: Date): WriteResult {
   const readBack = readJson({ ...heading, ...file }, defaultSettings(null));
   if (!readBack.ok) return readBack;
 
-  const text = JSON.stringify({ ...heading, ...contentOf(file) });
+  // What the reader gives back has only the format's fields, so nothing else can slip out.
+  const text = JSON.stringify({ ...heading, ...contentOf(readBack.file) });
   const limit = exceededSize(file, bytesOf(text).length);
   return limit ? refuse({ cause: 'tooLarge', limit }) : { ok: true, text };
 }
