@@ -7,6 +7,9 @@ export const MAX_MEMBERS = 500;
 export const MAX_TABLES = 300;
 export const MAX_FILE_MEGABYTES = 64;
 
+/** A table holds a copy of each balanced table's counts, and must fit in one stored value. */
+export const MAX_BALANCED_TABLES = 10;
+
 /** Room for the most that rules can ask for, and some more added by hand. */
 export const MAX_SLOTS_PER_TURN = 32;
 

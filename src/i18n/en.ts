@@ -1,3 +1,4 @@
+import { advice } from './en/advice';
 import { common } from './en/common';
 import { data } from './en/data';
 import { day } from './en/day';
@@ -13,6 +14,7 @@ import { table } from './en/table';
 import { tableList } from './en/table-list';
 
 export const en = {
+  advice,
   common,
   data,
   day,

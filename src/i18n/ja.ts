@@ -1,4 +1,5 @@
 import type { en } from './en';
+import { advice } from './ja/advice';
 import { common } from './ja/common';
 import { data } from './ja/data';
 import { day } from './ja/day';
@@ -14,6 +15,7 @@ import { table } from './ja/table';
 import { tableList } from './ja/table-list';
 
 export const ja: typeof en = {
+  advice,
   common,
   data,
   day,
