@@ -1,26 +1,25 @@
 import type { Grade } from '../../domain/grades';
 import type { Placement } from '../../domain/line-up';
-import type { Person } from '../../domain/member';
 import type { RotationTable } from '../../domain/table';
 import { fitText, type FittedText } from './fit-text';
-import { heightOf, paginate } from './paginate';
+import { heightOf, inGroupsOf, paginate } from './paginate';
 import { CELL_PADDING, RULE_WIDTH, SHEET_WIDTH, type Content } from './paper';
 
 const COLUMN_GAP = 15;
 export const COLUMN_WIDTH = (SHEET_WIDTH - COLUMN_GAP) / 2;
-export const GRADE_HEIGHT = 18;
-export const PLACEMENT_HEIGHT = 16;
+export const NAME_WIDTH = 95;
+export const GRADE_HEIGHT = 15;
 
-/** The space added to each name, widest first. */
-const SPACINGS = [14, 12, 10, 8, 6];
+const NAME_BOX = { width: NAME_WIDTH - 2 * CELL_PADDING, size: 14, minSize: 11 };
 
-/** A placement is a role's icon and a turn's number, and the turn's time if it has one. */
-const WIDTHS = {
-  timed: { name: 85, placement: 58 },
-  untimed: { name: 115, placement: 36 },
-};
+/** A placement is a role's icon and a turn's number, with the time below if the table has times. */
+export const PLACEMENTS_PER_LINE = 5;
+const PLACEMENT_HEIGHT = { timed: 24, untimed: 15 };
 
-/** `opensGrade` is set on the first of each grade, whose `height` includes that heading. */
+/** The space added to each member, widest first. */
+const SPACINGS = [14, 12, 10, 8, 6, 4, 3];
+
+/** One member's turns. The first of each grade `opensGrade`, and its `height` includes that heading. */
 export type Entry = Readonly<{
   opensGrade: Grade | null;
   name: FittedText;
@@ -28,30 +27,29 @@ export type Entry = Readonly<{
   height: number;
 }>;
 
-export function widthsFor({ timing }: RotationTable) {
-  return timing ? WIDTHS.timed : WIDTHS.untimed;
-}
+/** Two columns of entries. */
+type Page = Entry[][];
 
-/** Everyone's turns, by page and then by column. `room` is the height of a column. */
-export function layOutNames({ table, people, room }: Content): Entry[][][] {
-  const entries = entriesOf(table, people);
+/** The fewest pages, then the widest spacing that keeps to them. */
+export function layOutNames(content: Content): Page[] {
+  const entries = entriesOf(content);
   return SPACINGS.map((spacing) => {
     const spaced = entries.map((entry) => ({ ...entry, height: entry.height + spacing }));
-    return inPairs(paginate(spaced, room));
-  }).reduce((best, pages) => (pages.length < best.length ? pages : best));
+    return inGroupsOf(2, paginate(spaced, content.room));
+  })
+    .reduce((best, pages) => (pages.length < best.length ? pages : best))
+    .map(evenOut);
 }
 
-function entriesOf(table: RotationTable, people: readonly Person[]): Entry[] {
-  const widths = widthsFor(table);
-  const placementsPerLine = Math.floor((COLUMN_WIDTH - widths.name) / widths.placement);
+function entriesOf({ table, people }: Content): Entry[] {
   const placementsById = placementsByMember(table);
-  const box = { width: widths.name - 2 * CELL_PADDING, size: 14, minSize: 11 };
+  const lineHeight = table.timing ? PLACEMENT_HEIGHT.timed : PLACEMENT_HEIGHT.untimed;
   return people.map((person, i) => {
     const opensGrade = person.grade === people[i - 1]?.grade ? null : person.grade;
-    const name = fitText(person.name, box);
+    const name = fitText(person.name, NAME_BOX);
     const placements = placementsById.get(person.id) ?? [];
-    const lines = Math.max(1, Math.ceil(placements.length / placementsPerLine));
-    const height = Math.max(name.height, lines * PLACEMENT_HEIGHT) + RULE_WIDTH;
+    const lines = Math.max(1, Math.ceil(placements.length / PLACEMENTS_PER_LINE));
+    const height = Math.max(name.height, lines * lineHeight) + RULE_WIDTH;
     return { opensGrade, name, placements, height: height + (opensGrade ? GRADE_HEIGHT : 0) };
   });
 }
@@ -65,13 +63,11 @@ function placementsByMember(table: RotationTable): Map<string | null, Placement[
   return byMember;
 }
 
-/** Two columns to a page, made as equal in height as they can be. */
-function inPairs(columns: Entry[][]): Entry[][][] {
-  return Array.from({ length: Math.ceil(columns.length / 2) }, (_, page) => {
-    const entries = columns.slice(2 * page, 2 * page + 2).flat();
-    const tallest = (pair: Entry[][]) => Math.max(...pair.map(heightOf));
-    return entries
-      .map((_entry, i) => [entries.slice(0, i + 1), entries.slice(i + 1)])
-      .reduce((best, pair) => (tallest(pair) <= tallest(best) ? pair : best));
-  });
+/** Moves the break between a page's columns to where they are closest in height. */
+function evenOut(page: Page): Page {
+  const entries = page.flat();
+  const tallest = (columns: Page) => Math.max(...columns.map(heightOf));
+  return entries
+    .map((_entry, i) => [entries.slice(0, i + 1), entries.slice(i + 1)])
+    .reduce((best, columns) => (tallest(columns) <= tallest(best) ? columns : best));
 }

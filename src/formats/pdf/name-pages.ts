@@ -2,7 +2,7 @@ import { startTimeOf, type Placement } from '../../domain/line-up';
 import type { RotationTable } from '../../domain/table';
 import type { Strings } from '../../i18n/strings';
 import { markup, type Markup } from './markup';
-import { GRADE_HEIGHT, layOutNames, widthsFor, type Entry } from './name-layout';
+import { GRADE_HEIGHT, layOutNames, type Entry } from './name-layout';
 import type { Content } from './paper';
 import { fitted, roleIcon, roleName } from './parts';
 import { rolesIn } from './turn-grid';
@@ -30,13 +30,13 @@ function member(
       : markup`<small>${t.share.noTurns}</small>`;
   return markup`${opensGrade && markup`<h3>${t.common.grades[opensGrade]}</h3>`}
     <div class="member" style="min-height:${opensGrade ? height - GRADE_HEIGHT : height}pt">
-      <div style="width:${widthsFor(table).name}pt" class="name">${fitted(name)}</div>
+      <div class="name">${fitted(name)}</div>
       <div class="turns">${turns}</div>
     </div>`;
 }
 
 function turnMark({ turn, role }: Placement, table: RotationTable): Markup {
-  return markup`<span style="width:${widthsFor(table).placement}pt">
-    ${roleIcon(role)}<b>${turn.index + 1}</b><small>${startTimeOf(table, turn.index)}</small>
-  </span>`;
+  return markup`<div>
+    <b>${roleIcon(role)}${turn.index + 1}</b><small>${startTimeOf(table, turn.index)}</small>
+  </div>`;
 }

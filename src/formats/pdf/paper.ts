@@ -21,7 +21,7 @@ export const DATELINE_HEIGHT = 28;
 export const HEADINGS_HEIGHT = 28;
 
 /** On each side of a cell's text. */
-export const CELL_PADDING = 4;
+export const CELL_PADDING = 5;
 
 export const RULE_WIDTH = 0.75;
 

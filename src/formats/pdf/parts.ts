@@ -4,6 +4,9 @@ import { ROLE_ICON_PATHS } from '../role-icons';
 import type { FittedText } from './fit-text';
 import { markup, type Markup } from './markup';
 
+/** The room that the icon takes in `roleName`, with the space after it. */
+export const ROLE_ICON_EMS = 1.6;
+
 export function fitted({ text, size }: FittedText): Markup {
   return markup`<p style="font-size:${size}pt">${text}</p>`;
 }

@@ -14,7 +14,6 @@ import {
   SHEET_HEIGHT,
   SHEET_WIDTH,
 } from './paper';
-import { fitted } from './parts';
 import { STYLE } from './style';
 import { turnPages } from './turn-pages';
 
@@ -36,7 +35,10 @@ export function tableSheet(
 
   const pages = bodies.map(
     (body, i) => markup`<section>
-      <header><h1>${fitted(title)}</h1><span class="page-number">${i + 1} / ${bodies.length}</span></header>
+      <header>
+        <h1 style="font-size:${title.size}pt">${title.text}</h1>
+        <span class="page-number">${i + 1} / ${bodies.length}</span>
+      </header>
       ${dateline(table, t)}
       ${body}
     </section>`,

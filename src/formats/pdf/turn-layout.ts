@@ -1,43 +1,46 @@
 import { startTimeOf } from '../../domain/line-up';
-import type { Person } from '../../domain/member';
-import type { RotationTable, Slot, Turn } from '../../domain/table';
+import type { RotationTable, Turn } from '../../domain/table';
 import { fitText, LINE_HEIGHT, type FittedText } from './fit-text';
-import { heightOf, paginate } from './paginate';
-import { CELL_PADDING, RULE_WIDTH, type Content } from './paper';
+import { heightOf, inGroupsOf, paginate } from './paginate';
+import { RULE_WIDTH, type Content } from './paper';
 import { gridsFor, nameWidthIn, TIME_AND_PLACE_SIZE, type Grid } from './turn-grid';
 
 /** A long name shrinks to this share of the sheet's type, and beyond that it wraps. */
-const LONG_NAME_SCALE = 0.75;
+const LONG_NAME_SCALE = 0.7;
+const SMALLEST_LONG_NAME_SIZE = 12;
 const LONG_PLACE_SIZE = 9;
 
-/** The space added to each line of names, widest first. */
-const SPACINGS = [28, 24, 20, 18, 16, 14, 12, 10, 8, 6];
-const TIGHTEST = Math.min(...SPACINGS);
+const LINE_SPACING = 4;
 
-/** A gap is a slot with nobody in it. A blank is a place in the grid with no slot. */
-export type Cell = FittedText | 'gap' | 'blank';
+/** The space added to each turn, widest first. */
+const TIGHTEST_SPACING = 4;
+const SPACINGS = [28, 24, 20, 16, 14, 12, 10, 9, 8, 7, 6, 5, TIGHTEST_SPACING];
 
-/** One line of names across the sheet. `cells` is by column, then by lane. */
-export type Line = Readonly<{ cells: Cell[][]; height: number }>;
+/** Names side by side, one in each of a role's lanes. Null is an empty slot. */
+export type Line = Readonly<{ names: (FittedText | null)[]; height: number }>;
 
-/** A turn, or a part of one that is taller than a page. */
-export type TurnBlock = Readonly<{
+/** A turn, or a part of one that is taller than a page. It has the same `columns` as the grid. */
+export type TurnRow = Readonly<{
   turn: Turn;
   timeAndPlace: FittedText[];
-  lines: Line[];
+  columns: Line[][];
   height: number;
 }>;
 
-export type TurnLayout = Readonly<{ grid: Grid; pages: TurnBlock[][] }>;
+export type TurnLayout = Readonly<{ grid: Grid; spacing: number; pages: TurnRow[][] }>;
 
 /** The fewest pages, then the largest type that keeps to them, then the widest spacing that does. */
 export function layOutTurns(content: Content): TurnLayout {
-  const tight = gridsFor(content.table, content.people)
-    .map((grid) => layOut(content, grid, TIGHTEST))
+  return gridsFor(content.table, content.people)
+    .flatMap((grid) => {
+      const rows = rowsIn(grid, content);
+      return SPACINGS.map((spacing) => ({
+        grid,
+        spacing,
+        pages: paginate(rows, content.room, spacing + RULE_WIDTH),
+      }));
+    })
     .reduce((best, layout) => (isBetter(layout, best) ? layout : best));
-  const keepsPages = (spacing: number) =>
-    layOut(content, tight.grid, spacing).pages.length <= tight.pages.length;
-  return layOut(content, tight.grid, SPACINGS.find(keepsPages) ?? TIGHTEST);
 }
 
 function isBetter(a: TurnLayout, b: TurnLayout): boolean {
@@ -45,51 +48,52 @@ function isBetter(a: TurnLayout, b: TurnLayout): boolean {
   return a.grid.nameSize > b.grid.nameSize;
 }
 
-function layOut({ table, people, room }: Content, grid: Grid, spacing: number): TurnLayout {
-  const cellOf = cellsIn(grid, people);
-  const blocks = table.turns.flatMap((turn) => {
-    const timeAndPlace = fitTimeAndPlace(table, turn, grid);
-    const lines = slotLines(turn, grid).map((slots) => {
-      const cells = slots.map((column) => column.map(cellOf));
-      const heights = cells.flat().map((cell) => (typeof cell === 'string' ? 0 : cell.height));
-      return { cells, height: Math.max(grid.nameSize * LINE_HEIGHT, ...heights) + spacing };
+function rowsIn(grid: Grid, { table, people, room }: Content): TurnRow[] {
+  const minSize = Math.max(SMALLEST_LONG_NAME_SIZE, Math.round(grid.nameSize * LONG_NAME_SCALE));
+  const box = { width: nameWidthIn(grid), size: grid.nameSize, minSize };
+  const nameById = new Map<string | null, FittedText>(
+    people.map(({ id, name }) => [id, fitText(name, box)]),
+  );
+
+  return table.turns.flatMap((turn) => {
+    const columns = grid.columns.map(({ role, lanes }) => {
+      const slots = turn.slots.filter((slot) => slot.role === role);
+      const names = slots.map((slot) => nameById.get(slot.memberId) ?? null);
+      return inGroupsOf(lanes, names).map((group) => toLine(group, grid));
     });
-    return paginate(lines, room - RULE_WIDTH).map((part) => ({
+    const timeAndPlace = fitTimeAndPlace(table, turn, grid);
+    return cutToFit(columns, room - TIGHTEST_SPACING - RULE_WIDTH).map((part) => ({
       turn,
       timeAndPlace,
-      lines: part,
-      height: Math.max(heightOf(part), heightOf(timeAndPlace) + CELL_PADDING) + RULE_WIDTH,
+      columns: part,
+      height: Math.max(heightOf(timeAndPlace), lineHeight(grid), ...part.map(heightOf)),
     }));
   });
-  return { grid, pages: paginate(blocks, room) };
 }
 
-/** The turn's slots by line, column and lane. Those added by hand may take another line. */
-function slotLines({ slots }: Turn, { columns }: Grid): (Slot | undefined)[][][] {
-  const groups = columns.map(({ role, lanes }) => ({
-    lanes,
-    slots: slots.filter((slot) => slot.role === role),
-  }));
-  const depth = Math.max(1, ...groups.map((group) => Math.ceil(group.slots.length / group.lanes)));
-  return Array.from({ length: depth }, (_, line) =>
-    groups.map((group) =>
-      Array.from({ length: group.lanes }, (_, lane) => group.slots[line * group.lanes + lane]),
-    ),
-  );
+function toLine(names: Line['names'], grid: Grid): Line {
+  const tallest = Math.max(...names.map((name) => name?.height ?? 0));
+  return { names, height: Math.max(lineHeight(grid), tallest + LINE_SPACING) };
 }
 
-/** Fits each name once, however many turns it appears in. */
-function cellsIn(grid: Grid, people: readonly Person[]): (slot: Slot | undefined) => Cell {
-  const size = grid.nameSize;
-  const box = { width: nameWidthIn(grid), size, minSize: Math.ceil(size * LONG_NAME_SCALE) };
-  const fitted = new Map<string | null, FittedText>();
-  for (const { id, name } of people) fitted.set(id, fitText(name, box));
-  return (slot) => (slot ? (fitted.get(slot.memberId) ?? 'gap') : 'blank');
+export function lineHeight({ nameSize }: Grid): number {
+  return nameSize * LINE_HEIGHT + LINE_SPACING;
+}
+
+/** Nearly always one part: only dozens of very long names are taller than a page. */
+function cutToFit(columns: Line[][], room: number): Line[][][] {
+  const cut = columns.map((lines) => paginate(lines, room));
+  const partCount = Math.max(1, ...cut.map((parts) => parts.length));
+  return Array.from({ length: partCount }, (_, part) => cut.map((parts) => parts[part] ?? []));
 }
 
 function fitTimeAndPlace(table: RotationTable, turn: Turn, grid: Grid): FittedText[] {
-  const width = grid.timeAndPlaceWidth - CELL_PADDING;
+  const box = {
+    width: grid.timeAndPlaceWidth,
+    size: TIME_AND_PLACE_SIZE,
+    minSize: LONG_PLACE_SIZE,
+  };
   return [startTimeOf(table, turn.index), turn.label].flatMap((text) =>
-    text ? fitText(text, { width, size: TIME_AND_PLACE_SIZE, minSize: LONG_PLACE_SIZE }) : [],
+    text ? fitText(text, box) : [],
   );
 }

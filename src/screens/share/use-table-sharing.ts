@@ -1,6 +1,7 @@
 import type { RotationTable } from '../../domain/table';
 import { safeFileName } from '../../formats/file-name';
 import { describeRefusal } from '../../formats/files/describe-refusal';
+import { describeExportRefusal } from '../../formats/files/describe-refusal';
 import { writeTableFile, type Audience } from '../../formats/files/write-file';
 import { tableSheet, type SheetOptions } from '../../formats/pdf/table-sheet';
 import { tableCsv } from '../../formats/table-csv';
