@@ -26,3 +26,9 @@ export type Member = Person &
 export function toPerson({ id, name, reading, grade, roles }: Person): Person {
   return reading ? { id, name, reading, grade, roles } : { id, name, grade, roles };
 }
+
+/** Those of `people` whose id is in `ids`, in the order of `people`. */
+export function peopleAmong<T extends Person>(people: readonly T[], ids: readonly string[]): T[] {
+  const wanted = new Set(ids);
+  return people.filter(({ id }) => wanted.has(id));
+}
