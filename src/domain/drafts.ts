@@ -1,5 +1,5 @@
 import { refreshBalance } from './fair-share';
-import { toPerson, type Member, type Person } from './member';
+import { peopleAmong, toPerson, type Member, type Person } from './member';
 import type { RotationTable, RuleSet } from './table';
 
 /** The part of a table that can change without making its turns anew. */
@@ -9,7 +9,7 @@ export type TableDetails = Pick<RotationTable, 'title' | 'eventDate' | 'timing'>
 type Group = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
 
 const FIRST_RULES: RuleSet = {
-  turnCount: 12,
+  turnCount: 20,
   required: { bell: 2, drum: 2, largeDrum: 1 },
   minRest: 1,
   maxConsecutive: 2,
@@ -57,18 +57,14 @@ function newestLocalTable(tables: readonly RotationTable[]): RotationTable | und
 }
 
 /** Everyone who may take part. An imported table's people were never in this phone's list. */
-export function candidatesFor(
-  table: RotationTable,
-  members: readonly Member[],
-): readonly (Person & Pick<Member, 'inactive'>)[] {
+export function candidatesFor(table: RotationTable, members: readonly Member[]): readonly Person[] {
   return table.source === 'local' ? members : table.memberSnapshot;
 }
 
 /** What the assigner is given: `table` with its people and its balanced tables as they are today. */
 export function toDraft(table: RotationTable, { members, tables }: Group): RotationTable {
   const { rules } = table;
-  const chosen = new Set(rules.memberIds);
-  const people = candidatesFor(table, members).filter(({ id }) => chosen.has(id));
+  const people = peopleAmong(candidatesFor(table, members), rules.memberIds);
   const remaining = new Set(people.map(({ id }) => id));
   return {
     ...table,

@@ -83,7 +83,7 @@ function spoken({ title, detail, spokenLabel }: Words) {
   return spokenLabel ? { label: spokenLabel } : { label: title, accessibilityHint: detail };
 }
 
-function RowWords({ title, detail }: Words) {
+export function RowWords({ title, detail }: Words) {
   return (
     <Column gap="xxs" fills>
       <Text variant="strong">{title}</Text>

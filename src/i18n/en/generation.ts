@@ -21,8 +21,8 @@ export const generation = {
     message: 'Every turn is assigned again, which overwrites your edits. Pinned slots stay.',
   },
   nobodyLeft: {
-    title: "This table's members have all been deleted",
-    message: 'Open its rules and choose who takes part.',
+    title: 'Nobody is taking part',
+    message: 'Choose at least one member in the rules.',
   },
 
   droppedPins: {

@@ -19,8 +19,8 @@ export const generation: typeof en = {
     message: 'すべての番を割り当て直すため、手直しした内容は上書きされます。固定した枠は残ります。',
   },
   nobodyLeft: {
-    title: 'この当番表のメンバーは全員削除されています',
-    message: 'ルールを開いて、参加するメンバーを選んでください。',
+    title: '参加するメンバーがいません',
+    message: 'ルールの画面で、メンバーを1人以上選んでください。',
   },
 
   droppedPins: {

@@ -59,6 +59,7 @@ export const setup: typeof en = {
     hint: '遅れて来る人や、先に帰る人を登録します。出番の数は、いる時間に合わせて配分します。',
     summary: (count) => `${count}人に不在の予定あり`,
     add: '不在を追加',
+    markAway: '不在にする',
     who: 'だれが',
     wholeGrades: '学年でまとめて選ぶ',
     byName: '名前で選ぶ',

@@ -1,0 +1,66 @@
+import { memo, useCallback } from 'react';
+import type { Person } from '../../domain/member';
+import { Badge } from '../../ui/badge';
+import { CheckRow } from '../../ui/list-row';
+import { PeopleList } from '../../ui/people-list';
+import { useStrings } from '../../ui/use-strings';
+
+type Ids = readonly string[];
+
+/** Ticks all of `people`, or unticks them if they all are already. */
+export function toggleAll(ticked: Ids, people: readonly Person[]): string[] {
+  const ids = new Set(people.map(({ id }) => id));
+  const others = ticked.filter((id) => !ids.has(id));
+  return others.length + ids.size === ticked.length ? others : [...others, ...ids];
+}
+
+type Props = {
+  people: readonly Person[];
+  tickedIds: Ids;
+  /** While this stays the same function, a tap redraws only its own row. */
+  onChange(update: (ticked: Ids) => Ids): void;
+};
+
+export function PeopleChecklist({ people, tickedIds, onChange }: Props) {
+  const { setup } = useStrings();
+  const ticked = new Set(tickedIds);
+  const toggle = useCallback(
+    (some: readonly Person[]) => onChange((ids) => toggleAll(ids, some)),
+    [onChange],
+  );
+
+  return (
+    <PeopleList
+      people={people}
+      renderActions={(shown) =>
+        shown.length > 0 && (
+          <CheckRow
+            title={setup.members.allShown(shown.length)}
+            checked={shown.every(({ id }) => ticked.has(id))}
+            onPress={() => toggle(shown)}
+          />
+        )
+      }
+      renderPerson={(person) => (
+        <PersonRow person={person} checked={ticked.has(person.id)} onToggle={toggle} />
+      )}
+    />
+  );
+}
+
+type RowProps = { person: Person; checked: boolean; onToggle(people: readonly Person[]): void };
+
+const PersonRow = memo(function PersonRow({ person, checked, onToggle }: RowProps) {
+  const { common } = useStrings();
+  const grade = common.grades[person.grade];
+  const roles = common.list(person.roles.map((role) => common.roles[role]));
+  return (
+    <CheckRow
+      title={person.name}
+      detail={roles}
+      checked={checked}
+      trailing={<Badge text={grade} />}
+      onPress={() => onToggle([person])}
+    />
+  );
+});
