@@ -1,6 +1,6 @@
 import { aMember, aTable } from '../../test/support/builders';
 import { addedBreaches, lostPins } from './edit-warnings';
-import { addSlot, pinSlot, placeMember, swapSlots } from './edits';
+import { addSlot, pinSlot, placeMember, swapSlots, unpinSlot } from './edits';
 
 const at = (turn: number, slot: number) => ({ turn, slot });
 const drums = (...names: string[]) => names.map((name) => ({ drum: [name] }));
@@ -49,6 +49,16 @@ describe('the pins that an edit loses', () => {
     expect(lostPins(table, swapSlots(table, at(0, 0), at(1, 0)))).toEqual([
       { memberId: 'Ben', turn: 1 },
     ]);
+  });
+
+  it('include one whose member changes places within their role', () => {
+    const table = pinSlot(aTable([{ drum: ['Aoi', 'Ben'] }]), at(0, 0));
+    expect(lostPins(table, placeMember(table, at(0, 1), 'Aoi'))).toHaveLength(1);
+  });
+
+  it('leave out a pin that is taken off on purpose', () => {
+    const table = pinSlot(aTable(drums('Aoi')), at(0, 0));
+    expect(lostPins(table, unpinSlot(table, at(0, 0)))).toEqual([]);
   });
 
   it('leave out a pin that a new slot pushes along', () => {

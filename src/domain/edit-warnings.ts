@@ -25,10 +25,13 @@ export function addedBreaches(before: RotationTable, after: RotationTable): Brea
 /** The pinned members whom the edit takes out of their slots. */
 export function lostPins(before: RotationTable, after: RotationTable): LostPin[] {
   return before.turns.flatMap(({ index, slots }) =>
-    slots.flatMap(({ role, memberId, pinned }) => {
+    slots.flatMap(({ memberId, pinned }, position) => {
       if (!pinned || memberId === null) return [];
-      const now = after.turns[index]?.slots.find((slot) => slot.memberId === memberId);
-      return now?.pinned && now.role === role ? [] : [{ memberId, turn: index }];
+      // A slot that is added before it moves a pin along, and a plain unpinning moves nobody.
+      const stays = after.turns[index]?.slots.some(
+        (slot, now) => slot.memberId === memberId && (slot.pinned || now === position),
+      );
+      return stays ? [] : [{ memberId, turn: index }];
     }),
   );
 }

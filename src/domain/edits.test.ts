@@ -7,6 +7,7 @@ import {
   placeMember,
   removeSlot,
   swapSlots,
+  turnShowingChange,
   unpinSlot,
 } from './edits';
 import { MAX_SLOTS_PER_TURN } from './limits';
@@ -110,6 +111,16 @@ describe('pins and labels', () => {
 
   it('removes a label that is made blank', () => {
     expect(labelTurn(labelTurn(table, 1, '神社前'), 1, ' ')).toStrictEqual(table);
+  });
+});
+
+describe('the turn that shows a change', () => {
+  it('is the one in view when that changed too', () => {
+    expect(turnShowingChange(table, swapSlots(table, at(0, 1), at(1, 0)), 1)).toBe(1);
+  });
+
+  it('is otherwise the first that changed', () => {
+    expect(turnShowingChange(table, clearSlot(table, at(1, 0)), 0)).toBe(1);
   });
 });
 

@@ -98,8 +98,8 @@ export function turnShowingChange(
   after: RotationTable,
   inView: number,
 ): number {
-  const changed = after.turns.filter((turn) => turn !== before.turns[turn.index]);
-  return changed.some(({ index }) => index === inView) ? inView : (changed[0]?.index ?? inView);
+  if (after.turns[inView] !== before.turns[inView]) return inView;
+  return after.turns.find((turn) => turn !== before.turns[turn.index])?.index ?? inView;
 }
 
 function slotHeldBy(table: RotationTable, turn: number, id: string | null): SlotAddress | null {

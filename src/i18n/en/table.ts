@@ -1,8 +1,5 @@
 import { common, counted } from './common';
-
-/** Turns are given by their indexes, which count from 0. */
-const turnList = (turns: readonly number[]) =>
-  `${turns.length === 1 ? 'turn' : 'turns'} ${turns.map((turn) => turn + 1).join(', ')}`;
+import { turnList } from './generation';
 
 export const table = {
   pager: {
@@ -14,6 +11,7 @@ export const table = {
   },
   pinned: 'Pinned',
   edited: 'Edited',
+  brokenIn: (turns: readonly number[]) => `Rules broken in ${turnList(turns)}`,
   showAll: (count: number) => `Show all ${count}`,
   undone: 'Undone',
   redone: 'Redone',
@@ -23,7 +21,8 @@ export const table = {
     share: 'Share',
     pdf: 'PDF',
     exportPdf: 'Export PDF',
-    now: 'Now and next',
+    now: 'Now',
+    nowAndNext: 'Now and next',
     overview: 'Whole table',
     statistics: 'Statistics',
     placement: 'Member placement',
@@ -35,7 +34,7 @@ export const table = {
 
   edit: {
     title: 'Edit table',
-    hint: 'Tap a slot to change it. Edits are saved at once.',
+    hint: 'Tap a slot. Edits are saved at once.',
     slotHint: 'Changes who plays here',
     addSlot: 'Add a slot',
     addSlotOf: (role: string) => `Add a slot: ${role}`,
@@ -48,8 +47,7 @@ export const table = {
     clear: 'Clear slot',
     remove: 'Remove slot',
     count: common.turnCount,
-    plays: (turns: readonly number[]) =>
-      turns.length === 0 ? 'Not playing yet' : `Plays ${turnList(turns)}`,
+    plays: (turns: readonly number[]) => (turns.length === 0 ? 'not playing yet' : turnList(turns)),
     inTurn: 'Already in this turn: tap to swap',
   },
 
@@ -61,6 +59,7 @@ export const table = {
   },
 
   label: {
+    button: 'Place',
     add: 'Add a place',
     change: 'Change the place',
     field: 'Place or short note',

@@ -1,6 +1,5 @@
 import type { table as en } from '../en/table';
-
-const turnList = (turns: readonly number[]) => `${turns.map((turn) => turn + 1).join('・')}番`;
+import { turnList } from './generation';
 
 export const table: typeof en = {
   pager: {
@@ -12,6 +11,7 @@ export const table: typeof en = {
   },
   pinned: '固定中',
   edited: '編集済み',
+  brokenIn: (turns) => `${turnList(turns)}にルール違反があります`,
   showAll: (count) => `${count}人すべて表示`,
   undone: '元に戻しました',
   redone: 'やり直しました',
@@ -22,6 +22,7 @@ export const table: typeof en = {
     pdf: 'PDF',
     exportPdf: 'PDFを書き出す',
     now: '今と次',
+    nowAndNext: '今と次',
     overview: '全体表',
     statistics: '集計',
     placement: 'メンバーの出番',
@@ -33,7 +34,7 @@ export const table: typeof en = {
 
   edit: {
     title: '当番表を編集',
-    hint: '枠をタップして変更。すぐに保存されます。',
+    hint: '枠をタップして変更（自動で保存）',
     slotHint: 'この枠のメンバーを変更します',
     addSlot: '枠を追加',
     addSlotOf: (role) => `${role}の枠を追加`,
@@ -58,6 +59,7 @@ export const table: typeof en = {
   },
 
   label: {
+    button: '場所',
     add: '場所を追加',
     change: '場所を変更',
     field: '場所・ひとこと',

@@ -44,7 +44,12 @@ export function TableActions({ table, turn }: { table: RotationTable; turn: numb
           spokenLabel={words.exportPdf}
           onPress={exportPdf}
         />
-        <ToolButton icon="now" label={words.now} onPress={opens('now')} />
+        <ToolButton
+          icon="now"
+          label={words.now}
+          spokenLabel={words.nowAndNext}
+          onPress={opens('now')}
+        />
         <ToolButton icon="more" label={t.common.more} onPress={() => setMenuOpen(true)} />
       </Row>
       {menuOpen && <Menu title={table.title} items={more} onClose={() => setMenuOpen(false)} />}

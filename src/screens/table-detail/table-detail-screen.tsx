@@ -2,9 +2,9 @@ import type { RotationTable } from '../../domain/table';
 import { useStore } from '../../state/app-context';
 import { historyOf } from '../../state/table-actions';
 import { Screen } from '../../ui/screen';
-import { GapsNotice } from '../generation/gaps-notice';
 import { HistoryButtons } from '../turn-pager/history-buttons';
 import { PagerControls } from '../turn-pager/pager-controls';
+import { TableProblems } from '../turn-pager/table-problems';
 import { TurnPage } from '../turn-pager/turn-page';
 import { TurnPager } from '../turn-pager/turn-pager';
 import { usePaging } from '../turn-pager/use-paging';
@@ -34,7 +34,7 @@ export function TableDetailScreen({ table }: { table: RotationTable }) {
         header={
           <>
             <TableFacts table={table} />
-            <GapsNotice table={table} />
+            <TableProblems table={table} />
           </>
         }
         renderPage={(turn) => <TurnPage table={table} turn={turn} />}

@@ -1,5 +1,4 @@
 import type { RotationTable } from '../../domain/table';
-import { violationsOf } from '../../domain/violations';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -7,7 +6,6 @@ import { useStrings } from '../../ui/use-strings';
 
 export function TableFacts({ table }: { table: RotationTable }) {
   const t = useStrings();
-  const violationCount = violationsOf(table).length;
   return (
     <Row wraps>
       {table.eventDate !== null && (
@@ -17,9 +15,6 @@ export function TableFacts({ table }: { table: RotationTable }) {
       )}
       {table.source === 'imported' && <Badge tone="accent" text={t.common.imported} />}
       {table.state === 'edited' && <Badge text={t.table.edited} />}
-      {violationCount > 0 && (
-        <Badge tone="problem" text={t.common.violationCount(violationCount)} />
-      )}
     </Row>
   );
 }

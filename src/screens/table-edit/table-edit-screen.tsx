@@ -4,14 +4,13 @@ import { addSlot, hasRoomForSlot, newSlotPosition } from '../../domain/edits';
 import type { Role } from '../../domain/roles';
 import type { RotationTable, SlotAddress, Turn } from '../../domain/table';
 import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
-import { GapsNotice } from '../generation/gaps-notice';
 import { HistoryButtons } from '../turn-pager/history-buttons';
 import { PagerControls } from '../turn-pager/pager-controls';
+import { TableProblems } from '../turn-pager/table-problems';
 import { TurnPage } from '../turn-pager/turn-page';
 import { TurnPager } from '../turn-pager/turn-pager';
 import { usePaging, type Paging } from '../turn-pager/use-paging';
@@ -39,9 +38,11 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
       turn={turn}
       onPressSlot={setOpenSlot}
       headingAction={
-        <IconButton
+        <Button
+          kind="quiet"
           icon="place"
-          label={turn.label ? words.label.change : words.label.add}
+          label={words.label.button}
+          spokenLabel={turn.label ? words.label.change : words.label.add}
           onPress={() => setTurnToLabel(turn)}
         />
       }
@@ -54,7 +55,7 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
       <Text variant="detail" color="muted">
         {words.edit.hint}
       </Text>
-      <GapsNotice table={table} />
+      <TableProblems table={table} />
     </>
   );
 

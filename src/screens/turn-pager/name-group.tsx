@@ -54,5 +54,10 @@ export function NameGroup({ title, people }: { title: string; people: readonly P
 
 const styles = StyleSheet.create({
   group: { marginTop: SPACE.s },
-  tag: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderRadius: RADIUS.tag },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.tag,
+  },
 });

@@ -71,7 +71,9 @@ function Occupant({ person }: Pick<Props, 'person'>) {
   const { common } = useStrings();
   return person ? (
     <Row wraps style={styles.occupant}>
-      <Text variant="name">{person.name}</Text>
+      <Text variant="name" style={styles.name}>
+        {person.name}
+      </Text>
       <Text variant="detail" color="muted">
         {common.grades[person.grade]}
       </Text>
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.s,
   },
   fills: { flex: 1 },
+  name: { maxWidth: '100%' },
   occupant: { alignItems: 'baseline', rowGap: 0 },
 });

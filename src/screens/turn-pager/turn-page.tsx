@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { awayIds, restingIds, roleGroups, timeAndPlace } from '../../domain/line-up';
 import type { RotationTable, SlotAddress, Turn } from '../../domain/table';
 import { violationsOf } from '../../domain/violations';
@@ -32,10 +32,7 @@ export function TurnPage({ table, turn, onPressSlot, headingAction, slotsAction 
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <Row style={styles.heading}>
-        <TurnHeading table={table} turn={turn} />
-        {headingAction}
-      </Row>
+      <TurnHeading table={table} turn={turn} headingAction={headingAction} />
       {roleGroups(turn).map(({ role, slots }) => (
         <RoleCard key={role} role={role}>
           {slots.map(({ position, memberId }) => (
@@ -56,14 +53,14 @@ export function TurnPage({ table, turn, onPressSlot, headingAction, slotsAction 
   );
 }
 
-function TurnHeading({ table, turn }: Pick<Props, 'table' | 'turn'>) {
+function TurnHeading({ table, turn, headingAction }: Props) {
   const { common } = useStrings();
   const when = timeAndPlace(table, turn);
   const violations = violationsOf(table).filter((violation) => violation.turn === turn.index);
   const rules = [...new Set(violations.map(({ rule }) => rule))];
 
   return (
-    <Row fills wraps style={styles.headingWords}>
+    <Row wraps style={styles.heading}>
       <Text role="heading" variant="title">
         {common.turn(turn.index)}
       </Text>
@@ -71,6 +68,7 @@ function TurnHeading({ table, turn }: Pick<Props, 'table' | 'turn'>) {
       {rules.map((rule) => (
         <Badge key={rule} tone="problem" icon="problem" text={common.rules[rule]} />
       ))}
+      {headingAction && <View style={styles.headingAction}>{headingAction}</View>}
     </Row>
   );
 }
@@ -84,6 +82,6 @@ const styles = StyleSheet.create({
     padding: SPACE.l,
     paddingTop: SPACE.xs,
   },
-  heading: { minHeight: SIZE.target, marginBottom: -SPACE.xs },
-  headingWords: { columnGap: SPACE.m, rowGap: SPACE.xs, paddingVertical: SPACE.xs },
+  heading: { minHeight: SIZE.target, alignContent: 'center', columnGap: SPACE.m, rowGap: SPACE.xs },
+  headingAction: { marginLeft: 'auto', marginRight: -SPACE.m },
 });

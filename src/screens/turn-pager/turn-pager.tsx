@@ -7,6 +7,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import type { Turn } from '../../domain/table';
 import { SIZE, SPACE } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import type { Paging } from './use-paging';
 
 /** The page in view, and one on either side. */
@@ -16,13 +17,14 @@ const SNAP = { type: 'timing', duration: 220 } as const;
 type Props = {
   turns: readonly Turn[];
   paging: Paging;
-  /** What concerns the whole table. It stays above the pages. */
+  /** What concerns the whole table. It stays above the pages, and scrolls rather than crowd them. */
   header: ReactNode;
   renderPage(turn: Turn): ReactElement;
 };
 
 export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }: Props) {
   const { width } = useWindowDimensions();
+  const largeText = useLargeText();
   const carousel = useRef<CarouselRef>(null);
   const pages = useMemo(() => [...turns], [turns]);
 
@@ -33,7 +35,7 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
     <>
       <ScrollView
         alwaysBounceVertical={false}
-        style={styles.header}
+        style={[styles.header, { maxHeight: largeText ? '22%' : '35%' }]}
         contentContainerStyle={styles.headerContent}
       >
         {header}
@@ -50,6 +52,8 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
         // In the default mode, a long, slow drag springs back.
         snapMode="nearest"
         snapMomentum={0.1}
+        // A flick that bounces off the first or last page would never be reported.
+        overscrollEnabled={false}
         animation={SNAP}
         onConfigurePanGesture={leaveVerticalDrags}
         onSnapToItem={goTo}
@@ -65,7 +69,7 @@ function leaveVerticalDrags(pan: CarouselPanGesture) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 0, maxHeight: '35%' },
+  header: { flexGrow: 0 },
   headerContent: {
     width: '100%',
     maxWidth: SIZE.content,

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
+import { nearestTurn } from '../../domain/current-turn';
 import { timeAndPlace } from '../../domain/line-up';
 import type { RotationTable } from '../../domain/table';
 import { useApp } from '../../state/app-context';
@@ -14,8 +15,7 @@ export function usePaging(table: RotationTable): Paging {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useLocalSearchParams<{ turn?: string }>();
   const count = table.turns.length;
-  // A link can hold anything, and an undo can take the turn away.
-  const turn = Math.max(0, Math.min(Math.trunc(Number(params.turn)) || 0, count - 1));
+  const turn = nearestTurn(table, Number(params.turn));
 
   function goTo(index: number) {
     const target = table.turns[index];
