@@ -1,5 +1,6 @@
 // Prints what importing a file would bring in, or why it would be refused.
 import { readFile, stat } from 'node:fs/promises';
+import * as z from 'zod/mini';
 import { receivedTable } from '../src/domain/merge';
 import { defaultSettings } from '../src/domain/settings';
 import { SCHEMA_VERSION, type AppFile, type Refusal } from '../src/formats/files/app-file';
@@ -9,6 +10,9 @@ import { MAX_FILE_BYTES } from '../src/formats/files/sizes';
 import { asInTableFile } from '../src/formats/files/write-file';
 import { STRINGS } from '../src/i18n/strings';
 import { inspectRoster } from './inspect-roster';
+
+// Makes a refusal say what was expected of the field. The app has its own words for refusals.
+z.config(z.locales.en());
 
 async function inspect(path: string | undefined): Promise<object> {
   if (!path) throw new Error('Usage: npm run -s inspect -- FILE');

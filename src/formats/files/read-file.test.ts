@@ -39,6 +39,7 @@ test.each([
 
 test.each([
   ['is cut short', text.slice(0, -20)],
+  ['has lost its start', text.slice(20)],
   ['has no version', aTableFile(table, { schemaVersion: undefined })],
   ['has no table', aTableFile(table, { table: null })],
   ['repeats a member id', aTransferFile({ members: [aMember('A'), aMember('B', { id: 'A' })] })],

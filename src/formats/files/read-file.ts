@@ -34,7 +34,7 @@ const content = z.discriminatedUnion('kind', [
 /** Reads either kind of file. `defaults` stand in for settings that are missing or unknown. */
 export function readAppFile(bytes: Uint8Array, defaults: Settings): ReadResult {
   if (bytes.length > MAX_FILE_BYTES) return refuse({ cause: 'tooLarge', limit: 'fileMegabytes' });
-  if (!startsLikeJsonObject(bytes)) return refuse({ cause: 'foreign' });
+  if (!looksLikeJsonObject(bytes)) return refuse({ cause: 'foreign' });
 
   let json: unknown;
   try {
@@ -76,9 +76,10 @@ export function exceededSize(file: AppFile, byteCount: number): Limit | null {
   return Math.max(...sizes) > MAX_VALUE_BYTES ? 'valueMegabytes' : null;
 }
 
-/** A file that was cut off before its first key counts too: it is damaged, not foreign. */
-function startsLikeJsonObject(bytes: Uint8Array): boolean {
-  return /^\s*\{\s*("|\}|$)/.test(new TextDecoder().decode(bytes.subarray(0, PEEKED_BYTES)));
+/** A piece of one counts too: a file whose start was lost or written over is damaged, not foreign. */
+function looksLikeJsonObject(bytes: Uint8Array): boolean {
+  const start = new TextDecoder().decode(bytes.subarray(0, PEEKED_BYTES)).trimStart();
+  return start.startsWith('{') || (!start.startsWith('[') && /"\w+":/.test(start));
 }
 
 function describeFirstIssue({ issues }: z.core.$ZodError): string {
