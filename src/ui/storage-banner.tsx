@@ -7,6 +7,7 @@ import { Button } from './button';
 import { Row } from './layout';
 import { Notice } from './notice';
 import { SPACE } from './theme';
+import { useDialogs } from './use-dialogs';
 import { useStrings } from './use-strings';
 
 /** Says that saving or loading failed. Every screen has one, and only the front one speaks. */
@@ -14,11 +15,16 @@ export function StorageBanner() {
   const app = useApp();
   const t = useStrings();
   const { saveFailed, unreadable, unreadableDismissed } = useStore();
+  const { tell } = useDialogs();
   const isInFront = useIsFocused();
   const loadFailed = unreadable.length > 0 && !unreadableDismissed;
   if (!isInFront || !(saveFailed || loadFailed)) return null;
 
   const { storage } = t.data;
+  const retry = async () => {
+    if (!(await retryStorage(app))) await tell(storage.stillFailing, storage.stillFailingAdvice);
+  };
+
   return (
     <ScrollView style={styles.banner} contentContainerStyle={styles.margins} bounces={false}>
       <Notice
@@ -30,7 +36,7 @@ export function StorageBanner() {
           {!saveFailed && (
             <Button kind="quiet" label={storage.later} onPress={() => dismissUnreadable(app)} />
           )}
-          <Button icon="regenerate" label={t.common.retry} onPress={() => retryStorage(app)} />
+          <Button icon="regenerate" label={t.common.retry} onPress={retry} />
         </Row>
       </Notice>
     </ScrollView>

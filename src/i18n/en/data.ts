@@ -29,6 +29,8 @@ export const data = {
     notSavedAdvice: 'Keep the app open, free some space on the phone, then retry.',
     notLoaded: (what: string) => `Couldn't load ${what}`,
     notLoadedAdvice: 'Nothing has been deleted, and your new work is still saved.',
+    stillFailing: "That didn't work",
+    stillFailingAdvice: 'To be safe, use "Export all data" in Settings. Then try again later.',
     later: 'Later',
     everything: 'your saved data',
     members: 'the member list',

@@ -5,6 +5,7 @@ export const files = {
   reading: 'Reading the file…',
   chooseFile: 'Choose a file to import',
   imported: 'The file is imported',
+  lastChanged: (moment: string) => `Last changed ${moment}`,
 
   cannotRead: "This file can't be read",
   nothingChanged: 'Nothing on this phone has changed.',
@@ -33,7 +34,6 @@ export const files = {
 
   table: {
     kind: 'Rotation table',
-    lastChanged: (moment: string) => `Last changed ${moment}`,
     alreadyHere: 'This table is already on this phone',
     onPhone: 'On this phone',
     inFile: 'In the file',

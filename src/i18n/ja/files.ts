@@ -7,13 +7,14 @@ export const files: typeof en = {
   reading: 'ファイルを読み込んでいます…',
   chooseFile: '取り込むファイルを選んでください',
   imported: '取り込みました',
+  lastChanged: (moment) => `最終更新 ${moment}`,
 
   cannotRead: 'このファイルは読み込めません',
   nothingChanged: 'この端末のデータは変更されていません。',
   openAnother: '別のファイルを開く',
   causes: {
     unreachable: 'ファイルを開けませんでした。いったん端末に保存してから、選び直してください。',
-    foreign: 'このアプリで作ったファイルではありません。',
+    foreign: 'このアプリのファイルではありません。',
     damaged: 'ファイルが壊れています。もう一度送ってもらってください。',
     newerVersion: '新しいバージョンのアプリで作られたファイルです。アプリを更新してください。',
   },
@@ -35,7 +36,6 @@ export const files: typeof en = {
 
   table: {
     kind: '当番表',
-    lastChanged: (moment) => `最終更新 ${moment}`,
     alreadyHere: '同じ当番表がすでにあります',
     onPhone: 'この端末の表',
     inFile: 'ファイルの表',

@@ -4,9 +4,9 @@ import type { IconName } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-type Props = { icon: IconName; kind: string; title: string; details?: readonly string[] };
+type Props = { icon: IconName; kind: string; title: string; details: readonly string[] };
 
-export function FileSummary({ icon, kind, title, details = [] }: Props) {
+export function FileSummary({ icon, kind, title, details }: Props) {
   return (
     <Card>
       <Row>

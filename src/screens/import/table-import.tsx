@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { MAX_TABLES } from '../../domain/limits';
+import { isNewer } from '../../domain/merge';
 import type { RotationTable } from '../../domain/table';
 import { useApp } from '../../state/app-context';
 import { importTable } from '../../state/import-actions';
@@ -30,15 +31,22 @@ export function TableImport({ table }: { table: RotationTable }) {
       leave(() => router.replace({ pathname: '/tables/[id]', params: { id } }));
     });
 
+  const replacingLosesWork = existing && isNewer(existing, table);
   const actions = existing ? (
     <Row wraps>
       <Button
         fills
+        kind={replacingLosesWork ? 'main' : 'secondary'}
         label={files.table.keepBoth}
         disabled={isFull}
         onPress={() => importAs(app.device.newId())}
       />
-      <Button fills kind="main" label={files.table.replace} onPress={() => importAs(table.id)} />
+      <Button
+        fills
+        kind={replacingLosesWork ? 'destructive' : 'main'}
+        label={files.table.replace}
+        onPress={() => importAs(table.id)}
+      />
     </Row>
   ) : (
     <Button
@@ -50,23 +58,24 @@ export function TableImport({ table }: { table: RotationTable }) {
     />
   );
 
-  const size = [
-    common.turnCount(table.turns.length),
-    common.memberCount(table.memberSnapshot.length),
-  ];
-  const details = [
-    table.eventDate && common.day(table.eventDate),
-    common.list(size),
-    existing ? null : files.table.lastChanged(common.moment(table.updatedAt)),
-  ].filter((detail) => detail !== null);
-
   return (
     <ImportFrame actions={actions} busy={busy}>
-      <FileSummary icon="tables" kind={files.table.kind} title={table.title} details={details} />
+      <TableSummary table={table} />
       {existing && <TwoCopies onPhone={existing} inFile={table} />}
       {isFull && (
         <Notice tone={existing ? 'info' : 'problem'} title={common.tableLimit(MAX_TABLES)} />
       )}
     </ImportFrame>
   );
+}
+
+function TableSummary({ table }: { table: RotationTable }) {
+  const { common, files } = useStrings();
+  const { title, eventDate, turns, memberSnapshot } = table;
+  const size = common.list([
+    common.turnCount(turns.length),
+    common.memberCount(memberSnapshot.length),
+  ]);
+  const details = eventDate ? [common.day(eventDate), size] : [size];
+  return <FileSummary icon="tables" kind={files.table.kind} title={title} details={details} />;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { exceededLimit, merge } from '../../domain/merge';
+import { exceededLimit, isNewer, merge } from '../../domain/merge';
 import { LIMITS, type Transfer } from '../../formats/files/app-file';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
@@ -47,7 +47,7 @@ export function TransferImport({ transfer }: { transfer: Transfer }) {
         />
       }
     >
-      <FileSummary icon="file" kind={words.kind} title={describeContents(transfer, t)} />
+      <TransferSummary transfer={transfer} />
       {limit && (
         <Notice
           tone="problem"
@@ -61,5 +61,21 @@ export function TransferImport({ transfer }: { transfer: Transfer }) {
         {choice('replace', words.replaceDetail)}
       </Section>
     </ImportFrame>
+  );
+}
+
+/** The time of the last change tells this year's backup from last year's. */
+function TransferSummary({ transfer }: { transfer: Transfer }) {
+  const t = useStrings();
+  const [latest] = [...transfer.members, ...transfer.tables].sort((a, b) =>
+    isNewer(a, b) ? -1 : 1,
+  );
+  return (
+    <FileSummary
+      icon="file"
+      kind={t.files.transfer.kind}
+      title={describeContents(transfer, t)}
+      details={latest ? [t.files.lastChanged(t.common.moment(latest.updatedAt))] : []}
+    />
   );
 }
