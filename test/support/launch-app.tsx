@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { Member } from '../../src/domain/member';
 import type { Settings } from '../../src/domain/settings';
@@ -21,7 +21,7 @@ type Launch = {
 
 /** Starts the real app on a test phone. The router is a singleton, so a running app is closed. */
 export async function launchApp({ at = '/', phone = createTestPhone(), ...data }: Launch = {}) {
-  cleanup();
+  await cleanupAsync();
   if (Object.keys(data).length > 0) await seedStorage(phone.storage, data);
   renderRouter('src/app', {
     initialUrl: at,
@@ -34,7 +34,7 @@ export async function launchApp({ at = '/', phone = createTestPhone(), ...data }
 /** Leaves the app and swipes it away. */
 export async function closeApp(phone: TestPhone) {
   await phone.leaveForeground();
-  cleanup();
+  await cleanupAsync();
 }
 
 export async function restartApp(phone: TestPhone, at?: string) {
