@@ -4,6 +4,7 @@ import type { IconName } from './icons';
 import { OPACITY, RADIUS } from './theme';
 import { Touchable } from './touchable';
 import { useOneAtATime } from './use-one-at-a-time';
+import { useRepeatWhileHeld } from './use-repeat-while-held';
 import { useTheme } from './use-theme';
 
 type Props = {
@@ -13,15 +14,19 @@ type Props = {
   onPress(): unknown;
   disabled?: boolean;
   tinted?: boolean;
+  /** Acts again and again while it is held down. */
+  repeats?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, disabled, tinted }: Props) {
+export function IconButton({ icon, label, onPress, disabled, tinted, repeats }: Props) {
   const { colors } = useTheme();
   const { run } = useOneAtATime();
+  const hold = useRepeatWhileHeld(onPress, disabled);
   return (
     <Touchable
       label={label}
       onPress={() => run(onPress)}
+      {...(repeats && hold)}
       disabled={disabled}
       style={[
         styles.button,

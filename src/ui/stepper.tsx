@@ -55,6 +55,7 @@ export function Stepper({
         <Row gap="xs" style={styles.buttons}>
           <IconButton
             tinted
+            repeats
             icon="subtract"
             label={common.decrease(label)}
             disabled={!canStep(-1)}
@@ -65,6 +66,7 @@ export function Stepper({
           </Text>
           <IconButton
             tinted
+            repeats
             icon="add"
             label={common.increase(label)}
             disabled={!canStep(1)}
