@@ -32,3 +32,7 @@ describe('when a table of 10 turns changes length', () => {
     expect(withTurns(6, 6, 7)).toEqual([]);
   });
 });
+
+test("a file's absence that lies past the last turn doesn't become one in the last turn", () => {
+  expect(toAwayPeriods([{ memberId: 'Aoi', from: 12, to: 15 }], 10)).toEqual([]);
+});

@@ -13,7 +13,7 @@ export const setup = {
   noRoom: 'No room for another table',
 
   title: 'Title',
-  titleExample: 'Summer festival, day one',
+  titleExample: 'e.g. Summer festival, day one',
   eventDate: 'Event date',
   errors: {
     required: 'Enter a title',
@@ -34,7 +34,6 @@ export const setup = {
     title: 'Members taking part',
     summary: (chosen: number, all: number) => `${chosen} of ${counted(all, 'member')}`,
     allShown: (count: number) => `Everyone shown (${count})`,
-    notTakingPart: 'Not taking part',
     andMore: (names: string, count: number) => `${names} and ${count} more`,
   },
 
@@ -47,8 +46,8 @@ export const setup = {
     hint: 'Two members who never play in the same turn. Pairs are private, and carry on to your next table.',
     summary: (count: number) => counted(count, 'pair'),
     add: 'Add a pair',
-    pickFirst: 'Choose the first member',
-    pickSecond: (first: string) => `Keep ${first} apart from…`,
+    chooseTwo: 'Choose two members',
+    keepApart: 'Keep them apart',
     pair: (first: string, second: string) => `${first} and ${second}`,
     unlisted: '(not listed)',
     dormant: "They aren't both taking part. Kept for later tables.",

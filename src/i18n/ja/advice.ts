@@ -1,25 +1,24 @@
 import type { advice as en } from '../en/advice';
 import { turnList } from './generation';
 
+function forRoles(roles: readonly string[]): string {
+  if (roles.length === 0) return '全体で';
+  return `${roles.join('と')}に${roles.length === 1 ? '' : '合わせて'}`;
+}
+
 export const advice: typeof en = {
   warning: (count) => `このままでは${count}枠以上が空きます`,
   title: '空きをなくすには',
 
-  shortfall: (pace, demand, supply) => `${pace}、${demand}が、${supply}。`,
   pace: {
     oneTurn: '1回あたり',
     rest: (turns) => `休みが${turns}回だと`,
     inARow: (turns) => `連続${turns}回までだと`,
   },
-  demand: {
-    roles: (roles, count) =>
-      `${roles.join('と')}に${roles.length === 1 ? '' : '合わせて'}${count}人必要です`,
-    everyRole: (count) => `全部で${count}人必要です`,
-  },
-  supply: {
-    always: (count) => (count === 0 ? 'できる人がいません' : `${count}人しかいません`),
-    whileAway: (count, turns) => `${turnList(turns)}の間は不在のため${count}人まで減ります`,
-  },
+  tooFew: (pace, roles, needed, there) =>
+    `${pace}、${forRoles(roles)}${needed}人必要です。今は${there}人です。`,
+  tooManyAway: (turns, roles, lacking) =>
+    `不在の人がいるため、${turnList(turns)}は${forRoles(roles)}あと${lacking}人必要です。`,
   onePair: (pair) => `人数は足りていますが、${pair} を別の番にすると埋まりません。`,
   severalPairs: (pairs) =>
     `人数は足りていますが、次の組をすべて別の番にすると埋まりません：${pairs.join('、')}`,

@@ -36,7 +36,7 @@ export const generation: typeof en = {
   gaps: {
     titles: {
       unfillable: (count) => `このルールでは${count}枠が埋まりません`,
-      noneFound: (count) => `空き${count}枠：これ以上埋まる組み方は見つかりませんでした`,
+      noneFound: (count) => `空き${count}枠：埋め方が見つかりませんでした`,
       edited: (count) => `空きが${count}枠あります`,
     },
     line: (role, turns) => `${role}：${turnList(turns)}`,

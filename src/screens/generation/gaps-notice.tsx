@@ -4,6 +4,7 @@ import { causeOfGaps, gapsOf } from '../../domain/gaps';
 import { countEmptySlots, type RotationTable } from '../../domain/table';
 import { Button } from '../../ui/button';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { WarningBar } from './warning-bar';
 
@@ -11,12 +12,15 @@ import { WarningBar } from './warning-bar';
 export function GapsNotice({ table }: { table: RotationTable }) {
   const { common, generation } = useStrings();
   const [open, setOpen] = useState(false);
+  const largeText = useLargeText();
   const words = generation.gaps;
   const count = countEmptySlots(table.turns);
   const title = words.titles[causeOfGaps(table)](count);
   // Table detail lies beneath Table edit with the same notice.
   useAnnouncement(useIsFocused() && count > 0 ? title : undefined);
   if (count === 0) return null;
+
+  const lines = gapsOf(table).map(({ role, turns }) => words.line(common.roles[role], turns));
 
   function openRules() {
     setOpen(false);
@@ -26,7 +30,7 @@ export function GapsNotice({ table }: { table: RotationTable }) {
   return (
     <WarningBar
       title={title}
-      details={gapsOf(table).map(({ role, turns }) => words.line(common.roles[role], turns))}
+      details={largeText && !open ? [] : lines}
       maxLines={open ? undefined : 1}
       expanded={open}
       onPress={() => setOpen(!open)}

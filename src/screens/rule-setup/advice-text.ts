@@ -1,6 +1,6 @@
 import type { Diagnosis } from '../../assigner/advice/diagnose';
 import type { Change } from '../../assigner/advice/remedies';
-import type { Shortfall } from '../../assigner/shortfalls';
+import { countShortfalls, type Shortfall } from '../../assigner/shortfalls';
 import { peopleAmong, type Person } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { hardestPace } from '../../domain/rules';
@@ -11,30 +11,40 @@ import { namesText, pairText } from './names';
 /** `candidates` are all who could take part; `rules.memberIds` says which of them do. */
 export type Setup = { candidates: readonly Person[]; rules: RuleSet };
 
-/** A sentence or two for each cause of gaps. */
-export function causeTexts(diagnosis: Diagnosis, setup: Setup, t: Strings): string[] {
-  const pairs = (diagnosis.blockingPairs ?? []).map((pair) => pairText(pair, setup.candidates, t));
+/** A sentence or two for each cause of gaps. Absences are blamed only when nothing else is. */
+export function causeTexts(
+  diagnosis: Diagnosis,
+  { candidates, rules }: Setup,
+  t: Strings,
+): string[] {
+  if (diagnosis.leastEmpty === 0) return [];
+  const pairs = (diagnosis.blockingPairs ?? []).map((pair) => pairText(pair, candidates, t));
   if (pairs.length > 1) return [t.advice.severalPairs(pairs)];
   if (pairs.length === 1) return pairs.map(t.advice.onePair);
-  return diagnosis.shortfalls.map((shortfall) => shortfallText(shortfall, setup, t));
+
+  const withEveryoneThere = rules.absences
+    ? countShortfalls(peopleAmong(candidates, rules.memberIds), { ...rules, absences: [] })
+    : diagnosis;
+  return withEveryoneThere.shortfalls.length > 0
+    ? withEveryoneThere.shortfalls.map((shortfall) => tooFewText(shortfall, rules, t))
+    : diagnosis.shortfalls.map((shortfall) => tooManyAwayText(shortfall, rules, t));
 }
 
-function shortfallText(shortfall: Shortfall, { candidates, rules }: Setup, t: Strings): string {
-  const { demand, supply } = t.advice;
-  const { roles, playersNeeded, playersThere, turns } = shortfall;
-  const roleWords = roles.map((role) => t.common.roles[role]);
-  const isEveryRole =
-    roles.length > 1 && ROLES.every((role) => roles.includes(role) || rules.required[role] === 0);
-  const players = peopleAmong(candidates, rules.memberIds).filter((person) =>
-    person.roles.some((role) => roles.includes(role)),
-  );
-  const isFromAbsence = playersThere < players.length || turns.length < rules.turnCount;
+function tooFewText(shortfall: Shortfall, rules: RuleSet, t: Strings): string {
+  const { playersNeeded, playersThere } = shortfall;
+  const roles = roleWords(shortfall, rules, t);
+  return t.advice.tooFew(paceText(shortfall, rules, t), roles, playersNeeded, playersThere);
+}
 
-  return t.advice.shortfall(
-    paceText(shortfall, rules, t),
-    isEveryRole ? demand.everyRole(playersNeeded) : demand.roles(roleWords, playersNeeded),
-    isFromAbsence ? supply.whileAway(playersThere, turns) : supply.always(playersThere),
-  );
+function tooManyAwayText(shortfall: Shortfall, rules: RuleSet, t: Strings): string {
+  const { playersNeeded, playersThere, turns } = shortfall;
+  return t.advice.tooManyAway(turns, roleWords(shortfall, rules, t), playersNeeded - playersThere);
+}
+
+/** None when the group as a whole is too small, whatever its skills. */
+function roleWords({ roles }: Shortfall, { required }: RuleSet, t: Strings): string[] {
+  const isEveryRole = ROLES.every((role) => roles.includes(role) || required[role] === 0);
+  return isEveryRole && roles.length > 1 ? [] : roles.map((role) => t.common.roles[role]);
 }
 
 function paceText({ windowLength }: Shortfall, rules: RuleSet, t: Strings): string {

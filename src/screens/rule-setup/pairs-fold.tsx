@@ -1,14 +1,13 @@
-import { useState } from 'react';
-import type { Person } from '../../domain/member';
+import { useCallback, useState } from 'react';
+import { peopleAmong, type Person } from '../../domain/member';
 import type { ForbiddenPair } from '../../domain/table';
 import { Button } from '../../ui/button';
 import { Fold } from '../../ui/fold';
-import { PersonPicker } from '../../ui/people-list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { pairText } from './names';
+import { namesText, pairText } from './names';
+import { PeopleChecklist, type Ids } from './people-checklist';
 import { RemovableRow } from './removable-row';
 
 type Props = {
@@ -18,12 +17,17 @@ type Props = {
   onChange(pairs: readonly ForbiddenPair[]): void;
 };
 
-export function PairsFold(props: Props) {
-  const { candidates, memberIds, pairs, onChange } = props;
+export function PairsFold({ candidates, memberIds, pairs, onChange }: Props) {
   const t = useStrings();
   const words = t.setup.pairs;
   const [adding, setAdding] = useState(false);
   const summary = pairs.length > 0 ? words.summary(pairs.length) : t.setup.none;
+
+  function add(pair: ForbiddenPair) {
+    const isListed = pairs.some((other) => other.every((id) => pair.includes(id)));
+    if (!isListed) onChange([...pairs, pair]);
+    setAdding(false);
+  }
 
   return (
     <Fold icon="members" title={words.title} summary={summary}>
@@ -39,42 +43,40 @@ export function PairsFold(props: Props) {
         />
       ))}
       <Button icon="add" label={words.add} onPress={() => setAdding(true)} />
-      {adding && <PairSheet {...props} onClose={() => setAdding(false)} />}
+      {adding && <PairSheet people={candidates} onDone={add} onClose={() => setAdding(false)} />}
     </Fold>
   );
 }
 
-function PairSheet({
-  candidates,
-  memberIds,
-  pairs,
-  onChange,
-  onClose,
-}: Props & { onClose(): void }) {
-  const { setup } = useStrings();
-  const [first, setFirst] = useState<Person | null>(null);
-  const title = first ? setup.pairs.pickSecond(first.name) : setup.pairs.pickFirst;
-  useAnnouncement(first ? title : undefined);
+type SheetProps = { people: readonly Person[]; onDone(pair: ForbiddenPair): void; onClose(): void };
 
-  const alreadyApart = first
-    ? [first.id, ...pairs.filter((pair) => pair.includes(first.id)).flat()]
-    : [];
+function PairSheet({ people, onDone, onClose }: SheetProps) {
+  const t = useStrings();
+  const words = t.setup.pairs;
+  const [ids, setIds] = useState<Ids>([]);
+  const keepLastTwo = useCallback((update: (ids: Ids) => Ids) => {
+    setIds((before) => update(before).slice(-2));
+  }, []);
+  const [first, second] = ids;
 
-  function pick(person: Person) {
-    if (!first) return setFirst(person);
-    onChange([...pairs, [first.id, person.id]]);
-    onClose();
-  }
-
-  return (
-    <Sheet title={title} scrolls={false} onClose={onClose}>
-      <PersonPicker
-        // The search for the first member would hide the second.
-        key={first?.id}
-        people={candidates.filter(({ id }) => !alreadyApart.includes(id))}
-        detailOf={({ id }) => (memberIds.includes(id) ? undefined : setup.members.notTakingPart)}
-        onPick={pick}
+  const footer = (
+    <>
+      {first !== undefined && (
+        <Text variant="label" color="muted" centered numberOfLines={2}>
+          {namesText(peopleAmong(people, ids), t)}
+        </Text>
+      )}
+      <Button
+        kind="main"
+        label={words.keepApart}
+        disabled={second === undefined}
+        onPress={() => first && second && onDone([first, second])}
       />
+    </>
+  );
+  return (
+    <Sheet title={words.chooseTwo} scrolls={false} footer={footer} onClose={onClose}>
+      <PeopleChecklist oneByOne people={people} tickedIds={ids} onChange={keepLastTwo} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { CheckRow } from '../../ui/list-row';
 import { PeopleList } from '../../ui/people-list';
 import { useStrings } from '../../ui/use-strings';
 
-type Ids = readonly string[];
+export type Ids = readonly string[];
 
 /** Ticks all of `people`, or unticks them if they all are already. */
 export function toggleAll(ticked: Ids, people: readonly Person[]): string[] {
@@ -19,9 +19,11 @@ type Props = {
   tickedIds: Ids;
   /** While this stays the same function, a tap redraws only its own row. */
   onChange(update: (ticked: Ids) => Ids): void;
+  /** Leaves out the row that ticks everyone shown. */
+  oneByOne?: boolean;
 };
 
-export function PeopleChecklist({ people, tickedIds, onChange }: Props) {
+export function PeopleChecklist({ people, tickedIds, onChange, oneByOne }: Props) {
   const { setup } = useStrings();
   const ticked = new Set(tickedIds);
   const toggle = useCallback(
@@ -33,6 +35,7 @@ export function PeopleChecklist({ people, tickedIds, onChange }: Props) {
     <PeopleList
       people={people}
       renderActions={(shown) =>
+        !oneByOne &&
         shown.length > 0 && (
           <CheckRow
             title={setup.members.allShown(shown.length)}
