@@ -45,6 +45,8 @@ type ChoiceProps<Value> = {
   labelOf(option: Value): string;
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
+  /** The chips share the whole width. */
+  fills?: boolean;
 };
 
 /** One choice among a few, all in view. */
@@ -54,6 +56,7 @@ export function ChoiceChips<Value extends string>({
   labelOf,
   value,
   onChange,
+  fills,
 }: ChoiceProps<Value>) {
   return (
     <Row wraps role="radiogroup" aria-label={label}>
@@ -64,6 +67,7 @@ export function ChoiceChips<Value extends string>({
           label={labelOf(option)}
           checked={option === value}
           onPress={() => onChange(option)}
+          fills={fills}
         />
       ))}
     </Row>

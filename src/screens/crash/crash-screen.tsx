@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, useNavigation, type ErrorBoundaryProps } from 'expo-router';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -10,6 +10,8 @@ import { useExportAll } from '../settings/use-export-all';
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { common, data } = useStrings();
   const exportAll = useExportAll();
+  // A tab has nothing beneath it, and the tab bar is the way out.
+  const canGoBack = useNavigation().getState()?.type === 'stack';
   useAnnouncement(data.crash.title);
 
   return (
@@ -18,7 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
       footer={
         <>
           <Button icon="exportData" label={data.exportAll} onPress={exportAll} />
-          {router.canDismiss() ? (
+          {canGoBack ? (
             <Button kind="main" label={common.backToTables} onPress={() => router.dismissTo('/')} />
           ) : (
             <Button kind="main" label={common.retry} onPress={retry} />

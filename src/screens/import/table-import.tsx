@@ -28,7 +28,7 @@ export function TableImport({ table }: { table: RotationTable }) {
   const importAs = (id: string) =>
     run(async () => {
       if (await importTable(app, { ...table, id })) app.device.announce(files.imported);
-      leave(() => router.replace({ pathname: '/tables/[id]', params: { id } }));
+      leave(() => router.dismissTo({ pathname: '/tables/[id]', params: { id } }));
     });
 
   const replacingLosesWork = existing && isNewer(existing, table);

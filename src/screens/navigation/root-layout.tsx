@@ -14,7 +14,7 @@ const SWIPES_SIDEWAYS = { fullScreenGestureEnabled: false };
 export function RootLayout() {
   const { loaded } = useStore();
   useTappedFiles(loaded);
-  // The router keeps the splash screen up until a navigator is drawn.
+  // The splash screen stays up until then.
   if (!loaded) return null;
 
   return (
