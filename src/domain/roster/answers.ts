@@ -5,9 +5,9 @@ import type { Step } from './plan';
 import type { Question } from './questions';
 import { gradesOf, SCHOOLS, type School } from './schools';
 
-export function answerName(entry: Entry, name: string, reading: string): Entry {
+export function answerName(entry: Entry, name: string): Entry {
   const doubts = { ...entry.doubts, name: undefined };
-  return { ...entry, name: name.trim(), reading: reading.trim(), doubts };
+  return { ...entry, name: name.trim(), doubts };
 }
 
 export function answerGrade(entry: Entry, grade: Grade): Entry {
@@ -29,8 +29,12 @@ export function hasGap(step: Step): boolean {
 
 export type Filling = Readonly<{ grade: Grade | null; roles: readonly Role[] }>;
 
-/** Sets only what neither the list nor the stored member gives, and never against the list. */
-export function fillGaps(step: Step, { grade, roles }: Filling): Entry {
+/** The entries that the filling changes. It sets only what neither list nor stored member gives. */
+export function fillGaps(steps: readonly Step[], filling: Filling): Entry[] {
+  return steps.map((step) => fill(step, filling)).filter((entry, i) => entry !== steps[i]?.entry);
+}
+
+function fill(step: Step, { grade, roles }: Filling): Entry {
   const takesGrade = grade && (asks(step, 'noGrade') || gradeOptions(step).includes(grade));
   const graded = takesGrade ? answerGrade(step.entry, grade) : step.entry;
   return roles.length > 0 && asks(step, 'noRoles') ? answerRoles(graded, roles) : graded;

@@ -27,6 +27,9 @@ type Outcome =
 /** What confirming would do with one entry. */
 export type Step = Readonly<Outcome & { entry: Entry }>;
 
+/** Those that most need the organiser's eye come first. */
+export const STEP_KINDS = ['ask', 'update', 'add', 'unchanged', 'leftOut'] as const;
+
 /** One step for each entry, in the list's order. Entries are matched with members by name. */
 export function planRoster(entries: readonly Entry[], members: readonly Member[]): Step[] {
   const storedByName = new Map(members.map((member) => [nameKey(member.name), member]));

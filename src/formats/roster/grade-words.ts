@@ -20,6 +20,8 @@ const YEAR =
   /^(\D*?)(?:第|grade|year)?(\d\d?)(?:st|nd|rd|th)?(?:学?年生?|ねん(?:せい)?|grader?|year)?(?:.組)?$/;
 /** Grade 7 or 7年 counts on from the first year of elementary school. A bare 7 may be an age. */
 const COUNTED_THROUGH = /grade|年/;
+/** 新中1 is said both before April and after it. */
+const ANOTHER_YEARS = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
 const AGE = /^(\d\d?)[歳才代]$/;
 
 const KANJI_DIGITS = '一二三四五六';
@@ -30,7 +32,16 @@ const LONGEST_GRADE = 40;
 /** Every grade that the text could mean: one for 小3, three for 2年 or 中学生, none for 笛. */
 export function possibleGrades(text: string): Grade[] {
   if (text === '' || text.length > LONGEST_GRADE) return [];
-  const key = gradeKey(text);
+  // 3年（小学生） says it in two pieces, and both must hold.
+  const pieces = searchKey(text)
+    .split(/[()・/、,]/)
+    .filter(Boolean);
+  const withoutAge = pieces.filter((piece) => pieces.length === 1 || !AGE.test(piece));
+  const [first = [], ...others] = withoutAge.map((piece) => gradesCalled(plainSpelling(piece)));
+  return first.filter((grade) => others.every((grades) => grades.includes(grade)));
+}
+
+function gradesCalled(key: string): Grade[] {
   if (PRESCHOOL.test(key)) return ['Preschool'];
   if (ADULT.test(key)) return ['Adult'];
   if (AGE.test(key)) return gradesAtAge(parseInt(key, 10));
@@ -44,22 +55,27 @@ export function possibleGrades(text: string): Grade[] {
 
 /** Whether the text is a grade wherever it stands. 3 may be a row's number, and 一 or 高 a name. */
 export function isPlainlyGrade(text: string): boolean {
-  return possibleGrades(text).length > 0 && !/^(.|\d+|しょう|こう|ちゅう)$/.test(gradeKey(text));
+  return (
+    possibleGrades(text).length > 0 && !/^(.|[\d.()-]+|しょう|こう|ちゅう)$/.test(searchKey(text))
+  );
 }
 
-/** Like `possibleGrades`, for a column of schools, where 桜中 is short for 桜中学校. */
-export function gradesAtSchool(text: string): Grade[] {
+/** Like `possibleGrades`, for a column that holds no names. There 桜中2年 is short for 桜中学校2年. */
+export function gradesInColumn(text: string): Grade[] {
   const asWritten = possibleGrades(text);
-  if (asWritten.length > 0) return asWritten;
-  return possibleGrades(text.replace(/([小中])学?$/, '$1学校').replace(/高$/, '高校'));
+  if (asWritten.length > 0 || ANOTHER_YEARS.test(text)) return asWritten;
+  return possibleGrades(
+    text.replace(/([小中])学?(?=[\s\d０-９]|$)/, '$1学校').replace(/高(?=[\s\d０-９]|$)/, '高校'),
+  );
 }
 
-function gradeKey(text: string): string {
-  return searchKey(text)
+/** Digits for kanji numerals, and 3年2組 for 3-2. */
+function plainSpelling(key: string): string {
+  return key
     .replace(/[一二三四五六](?=年|$)/, (digit) => String(KANJI_DIGITS.indexOf(digit) + 1))
     .replace(/\.0$/, '')
     .replace(/(\d)-(\d)$/, '$1年$2組')
-    .replace(/[().・_-]/g, '');
+    .replace(/[._-]/g, '');
 }
 
 function inYear(grades: readonly Grade[], year: number): Grade[] {

@@ -10,10 +10,15 @@ import { inOrder, readRoles } from './role-words';
 export type Group = Readonly<{ text: string; grades: readonly Grade[]; roles: readonly Role[] }>;
 
 const GROUP_WORDS = /の部|チーム|グループ|パート|[\d０-９]{1,3}[名人]/g;
+/** A heading that says nothing the app knows. It still ends the group before it. */
+const OTHER_GROUP =
+  /^[【＜《〈<][^】＞》〉>]*[】＞》〉>]$|^.? ?(笛|踊り|その他|未定|flute|others?)[:：]?$/i;
 
 export function readGroup(line: string): Group | null {
   const parts = splitLine(line.replace(GROUP_WORDS, ''));
-  if (parts.length === 0 || parts.some(({ kind }) => kind === 'text')) return null;
+  if (parts.length === 0 || parts.some(({ kind }) => kind === 'text')) {
+    return OTHER_GROUP.test(line) ? { text: '', grades: [], roles: [] } : null;
+  }
   const grades = parts.filter(({ kind }) => kind === 'grade').map(({ text }) => text);
   return {
     text: grades.join(' '),

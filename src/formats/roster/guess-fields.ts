@@ -58,7 +58,7 @@ function guessName(columns: readonly Sampled[]): void {
   const candidates = columns.filter(
     (column) => (column.field ?? 'reading') === 'reading' && mostly(column, couldBeName),
   );
-  const [first, second] = candidates;
+  const [first = candidates[0], second] = candidates.filter((column) => !isCategory(column));
   if (!first) return;
   const readingFirst =
     second === columns[columns.indexOf(first) + 1] && mostly(first, isKana) ? second : undefined;
@@ -71,7 +71,7 @@ function guessName(columns: readonly Sampled[]): void {
 function joinSplitName(columns: readonly Sampled[]): void {
   const position = columns.findIndex(({ field }) => field === 'name');
   const [name, next] = [columns[position], columns[position + 1]];
-  if (!name || next?.field !== null || next.heading !== '') return;
+  if (!name || next?.field !== null || next.heading !== '' || isCategory(next)) return;
   if (mostly(name, isHalfAName) && mostly(next, isHalfAName) && !next.cells.every(isKana)) {
     name.field = 'familyName';
     next.field = 'givenName';
@@ -80,8 +80,13 @@ function joinSplitName(columns: readonly Sampled[]): void {
 
 function isHalfAName(cell: string): boolean {
   const short = lengthOf(cell) <= LONGEST_NAME_HALF || /^[A-ZÀ-Þ][a-zß-ÿ]+$/.test(cell);
-  const somethingElse = /\s|\d|^([男女][子性]?|[a-z]|(fe)?male|boy|girl)$|[町組班区]$/i;
-  return short && couldBeName(cell) && !somethingElse.test(cell);
+  return short && couldBeName(cell) && !/\s|\d/.test(cell);
+}
+
+/** A neighbourhood, a class or a team. */
+function isCategory(column: Sampled): boolean {
+  const repeats = new Set(column.cells).size < column.cells.length / 3;
+  return repeats || mostly(column, (cell) => /^[a-z]$|[町組班区]$/i.test(cell));
 }
 
 function guessReading(columns: readonly Sampled[]): void {

@@ -1,7 +1,7 @@
 import { searchKey } from '../../domain/names';
 import type { Role } from '../../domain/roles';
 import { isPlainlyGrade } from './grade-words';
-import { readRoles } from './role-words';
+import { isPlainlyRoles, readRoles } from './role-words';
 
 const NAME_FIELDS = ['name', 'familyName', 'givenName'] as const;
 const READING_FIELDS = ['reading', 'familyReading', 'givenReading'] as const;
@@ -26,7 +26,7 @@ const EXACT: readonly (readonly [Field, RegExp])[] = [
   ['familyName', /^(姓|氏|苗字|名字|surname|(family|last)name)$/],
   ['givenName', /^(名|下の名前|forename|(given|first)name)$/],
   ['reading', /^(ふりがな|よみがな|よみ|読み|かな氏名|しめい|reading|furigana)$/],
-  ['grade', /^(学年|grade|(school)?year)$/],
+  ['grade', /^(学?年|grade|(school)?year)$/],
   ['roles', /^(担当(楽器)?|楽器|ぱーと|役割|(role|instrument|part)s?)\d?$/],
   ['inactive', /^(休止中?|休会中?|お休み中|inactive)$/],
 ];
@@ -47,27 +47,25 @@ const LOOSE: readonly (readonly [Field, RegExp])[] = [
     /氏名|名前|なまえ|^(児童|生徒|参加者|めんばー|子(ども|供)|こども|お子(さん|様|さま))名?$|names?$|name(of|in)|^(member|child|student|participant|player)$/,
   ],
   ['school', /^(学校名?|校種|区分|所属|school)$/],
-  ['roles', /担当|楽器|ぱーと|役割|鳴り?物|^第.希望$|role|instrument|play/],
+  ['roles', /担当|楽器|ぱーと|役割|鳴り?物|^第.希望$|role|instrument|play|skill/],
 ];
 
 /** Somebody else's name, last year's grade, what a member can't play. */
 const NOT_THE_MEMBER =
   /保護者|^親|父|母|緊急|連絡先|電話|めーる|住所|備考|記入者|回答者|申込者|代表者|担当者|兄弟|きょうだい|昨年|去年|前年|前回|^旧|できない|苦手|経験年|ろーま字|guardian|parent|mother|father|emergency|contact|phone($|n)|mail|(user|nick|school|team|file)name|lastyear|previous|cannot|^(notes?|memo|めも|comments?|remarks?)$/;
 
-const ASIDE = /\([^()]*\)|※.*/g;
+/** 氏名(保護者) is somebody else's name, but 学年(保護者は「大人」) only explains how to answer. */
+const EXPLANATION = /\([^()]*(は|例|場合|ください|e\.g|please)[^()]*\)|※.*/g;
 const PUNCTUATION = /[()[\]【】「」<>*?:.'’_・/-]|必須|任意/g;
 const LONGEST_HEADING = 200;
 
 export function readHeading(cell: string): Heading | null {
   if (cell === '' || cell.length > LONGEST_HEADING) return null;
-  const written = searchKey(cell);
-  const key = written.replace(PUNCTUATION, '');
+  const key = searchKey(cell).replace(EXPLANATION, '').replace(PUNCTUATION, '');
   const exact = EXACT.find(([, pattern]) => pattern.test(key));
   if (exact) return { field: exact[0], exact: true };
-
-  // An aside may mention anyone: 学年(保護者の方は「大人」) is still the member's grade.
-  const field = looseField(written.replace(ASIDE, '')) === 'grade' ? 'grade' : looseField(key);
-  return field ? { field, exact: false } : null;
+  const field = looseField(key);
+  return field ? { field, exact: isPlainlyRoles(key) } : null;
 }
 
 function looseField(key: string): Field | undefined {
@@ -85,10 +83,13 @@ export function isReadingField(field: Field | null | undefined): boolean {
   return READING_FIELDS.some((reading) => reading === field);
 }
 
-/** Whether the row names columns. A member's row may hold such words too, but then has a grade. */
+/** A member's row may hold heading words such as 鉦 too, but its grade gives it away. */
+export function holdsGrade(cells: readonly string[]): boolean {
+  return cells.some((cell) => isPlainlyGrade(cell) && readHeading(cell)?.field !== 'other');
+}
+
 export function isHeadingRow(cells: readonly string[]): boolean {
-  const isValue = (cell: string) => isPlainlyGrade(cell) && readHeading(cell)?.field !== 'other';
-  if (cells.some(isValue)) return false;
+  if (holdsGrade(cells)) return false;
 
   const headings = cells.map(readHeading).filter((heading) => heading !== null);
   const has = (...fields: Field[]) => headings.some(({ field }) => fields.includes(field));

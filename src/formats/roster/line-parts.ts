@@ -1,6 +1,6 @@
 import { isPlainlyGrade } from './grade-words';
 import { readHeading } from './headings';
-import { hasLetters, isContactOrDate } from './name-words';
+import { hasLetters, isOtherDetail } from './name-words';
 import { isPlainlyRoles } from './role-words';
 
 /** A stretch of a typed line. `text` is whatever is neither grade nor roles: mostly a name. */
@@ -11,17 +11,18 @@ const BULLET = /^[\s・･•●○◯◎■□◆◇▪▶▼★☆*＊+\-－�
 const NUMBERING =
   /^(no\.?\s?)?([①-⑳㉑-㉟㊱-㊿]|[\d０-９]{1,3}(?![\d０-９年歳才名人月/:-]|st|nd|rd|th)[.．]?)/i;
 const PUNCTUATION = /[,，、､。;；:：/／|｜()（）[\]［］【】「」『』<>＜＞《》〈〉"…→]|\s[-–—－]\s/;
-const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f/g;
+const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f|\u20e3/g;
 /** A grade typed straight after a name. Two characters come first, so 田中3年 stays 田中's. */
 const JOINED_GRADE =
   /([^\s\d０-９ -~]{2}?)((?:小学?校?|中学?校?|高校?)?[1-6１-６]年生?|[小中高][1-6１-６])/g;
-const JOINED_DOTS = /[・･]/;
+/** The dots of 山田・小3・鉦 separate. That of ジョン・スミス, between katakana, doesn't. */
+const SEPARATING_DOT = /[・･](?![ァ-ヶｦ-ﾝ])|([^ァ-ーｦ-ﾟ])[・･]/g;
 const LONGEST_PHRASE = 4;
 
 /** Splits a line as people type one, such as "1. 山田 太郎（小3）鉦と太鼓". */
 export function splitLine(line: string): Part[] {
   const text = line.replace(EMOJI, ' ').replace(BULLET, '').replace(NUMBERING, '');
-  return text.split(PUNCTUATION).flatMap(splitPhrase);
+  return text.replace(SEPARATING_DOT, '$1、').split(PUNCTUATION).flatMap(splitPhrase);
 }
 
 function splitPhrase(phrase: string): Part[] {
@@ -45,14 +46,8 @@ function splitPhrase(phrase: string): Part[] {
 
 /** Each word keeps the space after it, so that a name is put together again as it was typed. */
 function wordsOf(phrase: string): string[] {
-  const words = phrase.replace(/です\s*$/, '').match(/\S+\s*/g) ?? [];
-  return words.flatMap(splitAtDots).flatMap(splitOffGrade);
-}
-
-/** 山田・小3・鉦 is three words, and ジョン・スミス is one. */
-function splitAtDots(word: string): string[] {
-  const pieces = word.split(JOINED_DOTS);
-  return pieces.length > 1 && pieces.some(isPlainlyGrade) ? pieces : [word];
+  const words = phrase.replace(/(です|[でを]お願いします)[!！\s]*$/, '').match(/\S+\s*/g) ?? [];
+  return words.flatMap(splitOffGrade);
 }
 
 function splitOffGrade(word: string): string[] {
@@ -62,8 +57,8 @@ function splitOffGrade(word: string): string[] {
 
 /** "large drum" and "junior high 2" are one value each, so the longest run of words wins. */
 function longestKnown(words: readonly string[], previous: Part | undefined) {
-  const isSurname = previous?.kind === 'text' && /^(Bell|Kane|Gong)\b/.test(words[0] ?? '');
-  for (let length = words.length; length > 0 && !isSurname; length--) {
+  if (isNameThatLooksLikeRole(words, previous)) return { kind: 'text', length: 1 } as const;
+  for (let length = words.length; length > 0; length--) {
     const text = words.slice(0, length).join('');
     // A school's own name can be any word, so it would swallow the name before it.
     if (length > 1 && /\s\S*(学校|高校)/.test(text.trim())) continue;
@@ -73,10 +68,17 @@ function longestKnown(words: readonly string[], previous: Part | undefined) {
   return { kind: 'text', length: 1 } as const;
 }
 
+/** Ann Bell and Kane Smith. */
+function isNameThatLooksLikeRole([word = '', next = '']: readonly string[], previous?: Part) {
+  if (!/^(Bell|Kane|Gong)\b/.test(word)) return false;
+  const nameFollows = /^[A-Z]/.test(next) && !isPlainlyGrade(next) && !isPlainlyRoles(next);
+  return previous ? previous.kind === 'text' : nameFollows;
+}
+
 /** Drops phone numbers, stray marks, and labels such as the 学年 of "学年：小3". */
 function withoutNoise(text: string): string {
-  const isNoise = (word: string) =>
-    !hasLetters(word) || isContactOrDate(word) || readHeading(word)?.exact;
+  const isLabel = (word: string) => readHeading(word)?.exact && !isPlainlyRoles(word);
+  const isNoise = (word: string) => !hasLetters(word) || isOtherDetail(word) || isLabel(word);
   return (text.match(/\S+\s*/g) ?? [])
     .filter((word) => !isNoise(word))
     .join('')

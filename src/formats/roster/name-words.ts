@@ -9,11 +9,12 @@ const GARBLED = /\ufffd|\?[^ -~]|[^ -~] ?\?|^\?+$|^#[A-Z/0]+[!?]?$/;
 
 // The patterns below match a search key: lower case, half-width, in hiragana and without spaces.
 
+const GENDER = /^([男女](子|性|の子)?|(fe)?male|boy|girl)$/;
 const CONTACT_OR_DATE = /\d[-/:.]\d|\d{4}|\d[月日]|.@.|https?:/;
 const TITLE =
-  /名簿|一覧|りすと$|めんばー|参加者|年度|令和|囃子|保存会|町内会|自治会|子(ど?も|供)会|当番表|祭り?$|お祭|roster|members|participants|festival|list$/;
+  /名簿|一覧|りすと$|めんばー|参加者|年度|令和|囃子|保存会|町内会|自治会|子(ど?も|供)会|当番表|祭り?$|お祭|roster|members|participants|festival|(member|name|player)list|^listof/;
 const FOOTER =
-  /^(以上|(合|小|総)?計($|[\d:(])|合計|人数|備考|注[:)意記]|[※#]|\/\/|(sub|grand)?total|notes?:|page\d|end$|sep=)|\d[名人]|作成|更新|現在|連絡先|問い?合|updated|exported|generated|printed/;
+  /^(以上|(合|小|総)?計($|[\d:(])|合計|人数|備考|注[:)意記]|[※#`]|\/\/|(sub|grand)?total|notes?:|page\d|end$|sep=)|\d[名人]|作成|更新|現在|連絡先|問い?合|updated|exported|generated|printed/;
 const SENTENCE =
   /[。!]|です|ます$|ました|ません|ください|下さい|お願い|よろしく|ありがとう|こんにちは|こんばんは|おはよう|お疲れ|^hello|^hi(all|everyone)|thanks|thankyou|please|here(is|are|'s)/;
 
@@ -29,8 +30,10 @@ export function isGarbled(name: string): boolean {
   return GARBLED.test(name);
 }
 
-export function isContactOrDate(text: string): boolean {
-  return CONTACT_OR_DATE.test(searchKey(text));
+/** What lists often give beside a name, and the app doesn't keep. */
+export function isOtherDetail(text: string): boolean {
+  const key = searchKey(text);
+  return CONTACT_OR_DATE.test(key) || GENDER.test(key);
 }
 
 /** A title, a total, a greeting or the like: text around a list that is nobody's name. */
@@ -40,5 +43,5 @@ export function isRemark(text: string): boolean {
 }
 
 export function couldBeName(text: string): boolean {
-  return hasLetters(text) && !isContactOrDate(text) && !isRemark(text);
+  return hasLetters(text) && !isOtherDetail(text) && !isRemark(text);
 }

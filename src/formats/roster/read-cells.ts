@@ -1,11 +1,12 @@
+import { lengthOf } from '../../domain/names';
 import { ROLES, type Role } from '../../domain/roles';
 import type { Details } from '../../domain/roster/entry';
 import type { Layout } from './columns';
 import { gradeDetails } from './grade-details';
-import { gradesAtSchool, isPlainlyGrade, possibleGrades } from './grade-words';
+import { gradesInColumn, isPlainlyGrade } from './grade-words';
 import { isReadingField, type Field } from './headings';
 import { readMark } from './marks';
-import { couldBeName, isGarbled, isKana, isRemark } from './name-words';
+import { couldBeName, hasLetters, isGarbled, isKana, isRemark } from './name-words';
 import { inOrder, isPlainlyRoles, readRoles } from './role-words';
 import { filled } from './rows';
 
@@ -19,16 +20,21 @@ const LATIN = /^[ -ɏ]+$/;
 export function readCells(row: readonly string[], { columns, xMeans }: Layout): Details | null {
   const cells = columns.map((column) => ({ ...column, text: row[column.index] ?? '' }));
   const { name, reading, gradeText } = readName(cells);
-  const { grade, doubt } = readGrade(gradeText, textOf(cells, 'school'));
+  const { grade, doubt } = readGrade(gradeText, cells);
   const { roles, unclear } = readRoleCells(cells, xMeans);
 
   const [firstText = ''] = filled(cells.map(({ text }) => text));
   if (firstText !== name && EXAMPLE.test(firstText)) return null;
   if (!isPlainlyGrade(gradeText) && isRemark(name || firstText)) return null;
-  if (!grade && !doubt && roles.length === 0 && !reading && !couldBeName(name)) return null;
+  const saysSomething = grade || hasLetters(gradeText + reading) || roles.length > 0;
+  if (!saysSomething && !couldBeName(name)) return null;
 
   const inactive = readMark(textOf(cells, 'inactive')) === 'yes';
-  const doubts = { name: isGarbled(name), grade: doubt, roles: unclear || undefined };
+  const doubts = {
+    name: isGarbled(name) || mayBeOneName(name, cells),
+    grade: doubt,
+    roles: unclear || undefined,
+  };
   return { name, reading, grade, roles, inactive, doubts };
 }
 
@@ -51,6 +57,12 @@ function readName(cells: readonly Cell[]) {
   return { name, reading, gradeText };
 }
 
+/** With no headings, さくら beside 山田 may be the given name rather than the reading. */
+function mayBeOneName(name: string, cells: readonly Cell[]): boolean {
+  const reading = cells.find(({ field }) => field === 'reading');
+  return reading?.heading === '' && /^\S+$/.test(reading.text) && lengthOf(name) <= 2;
+}
+
 /** A Japanese name has the family name first. One in Latin letters keeps the columns' order. */
 function joinHalves(cells: readonly Cell[], whole: Field, family: Field, given: Field): string {
   const has = (wanted: Field) => cells.some(({ field }) => field === wanted);
@@ -65,11 +77,14 @@ function joinHalves(cells: readonly Cell[], whole: Field, family: Field, given: 
 }
 
 /** The school narrows a grade such as 2年, and stands in for a blank one: 区分 may say 大人. */
-function readGrade(text: string, school: string) {
-  const atSchool = gradesAtSchool(school);
-  return text === '' && atSchool.length > 0
-    ? gradeDetails(school, atSchool)
-    : gradeDetails(text, possibleGrades(text), atSchool);
+function readGrade(gradeText: string, cells: readonly Cell[]) {
+  const school = textOf(cells, 'school');
+  const atSchool = gradesInColumn(school);
+  // Two columns, such as 現学年 and 新学年, may disagree.
+  const written = cells.filter(({ field }) => field === 'grade').map(({ text }) => text);
+  const texts = [...new Set([gradeText, ...written])].filter((text) => readMark(text) !== 'no');
+  if (texts.length === 0 && atSchool.length > 0) return gradeDetails(school, atSchool);
+  return gradeDetails(texts.join(' / '), [...new Set(texts.flatMap(gradesInColumn))], atSchool);
 }
 
 function readRoleCells(cells: readonly Cell[], xMeans: Layout['xMeans']) {

@@ -1,13 +1,23 @@
 import { NO_DETAILS, type Details, type Entry } from '../../domain/roster/entry';
 import { layoutsOf, type Layout } from './columns';
 import { readGroup, withinGroup, type Group } from './group';
+import { splitLine } from './line-parts';
+import { isRemark } from './name-words';
 import { readCells } from './read-cells';
 import { readLine } from './read-line';
 import { filled, type Row } from './rows';
 import { splitSections } from './sections';
 
 /** A row holds people, or says something about a group of them, or neither. */
-type RowRead = { row: Row; people: readonly Details[]; group?: Group; isHeading?: boolean };
+type RowRead = {
+  row: Row;
+  people: readonly Details[];
+  group?: Group;
+  /** The group is plainly a heading for the rows under it. */
+  setApart?: boolean;
+  /** The row names columns. */
+  isHeading?: boolean;
+};
 
 /** Brackets or a bullet set a line apart as the heading of what follows. */
 const SET_APART = /^[【[［<＜《〈■□◆◇●○◎▼★☆]|[:：]$/;
@@ -33,21 +43,35 @@ export function isDescribed({ grade, roles, doubts }: Details): boolean {
 
 function readRow(row: Row, layouts: readonly Layout[]): RowRead {
   const cells = filled(row.cells);
-  if (layouts.length === 0 || cells.length === 1) {
-    const line = cells.join('、');
-    const group = readGroup(line);
-    if (group) return { row, people: [], group };
-    const people = readLine(line);
-    if (layouts.length === 0 || people.some(isDescribed)) return { row, people };
-  }
-  return { row, people: layouts.flatMap((layout) => readCells(row.cells, layout) ?? []) };
+  const inColumns = layouts.flatMap((layout) => readCells(row.cells, layout) ?? []);
+  // Even in a table, a row may be typed as one line.
+  const typed = cells.length === 1 ? !isInOwnColumn(row, layouts) : inColumns.some(hasGradeInName);
+  if (layouts.length > 0 && !typed) return { row, people: inColumns };
+
+  const line = cells.join('、');
+  const group = readGroup(line);
+  if (group)
+    return { row, people: [], group, setApart: layouts.length > 0 || SET_APART.test(line) };
+  const inLine = readLine(line);
+  return { row, people: layouts.length === 0 || inLine.some(isDescribed) ? inLine : inColumns };
+}
+
+/** A grade alone in the grade column is somebody whose name is missing. In the first, it's a group. */
+function isInOwnColumn({ cells }: Row, layouts: readonly Layout[]): boolean {
+  const column = layouts.flatMap(({ columns }) => columns).find(({ index }) => cells[index]);
+  return column?.index !== 0 && (column?.field === 'grade' || column?.field === 'roles');
+}
+
+function hasGradeInName({ name, grade }: Details): boolean {
+  return grade === null && splitLine(name).some(({ kind }) => kind === 'grade');
 }
 
 /** Above the first heading row, text with no grade or role is a title, whatever it says. */
 function dropTitles(read: readonly RowRead[]): void {
   const firstHeading = read.findIndex(({ isHeading }) => isHeading);
   for (const above of read.slice(0, Math.max(firstHeading, 0))) {
-    above.people = above.people.filter(isDescribed);
+    const isTitle = isRemark(above.row.cells.join(' '));
+    above.people = isTitle ? [] : above.people.filter(isDescribed);
   }
 }
 
@@ -59,15 +83,16 @@ function applyGroups(read: readonly RowRead[]): void {
   let current: Group | undefined;
   let above: RowRead | undefined;
   read.forEach((next, i) => {
-    const { row, people, group, isHeading } = next;
+    const { row, people, group, setApart, isHeading } = next;
     const afterBlank = read[i - 1]?.row.number !== row.number - 1;
-    if (group && above && !current && !afterBlank && !SET_APART.test(row.cells.join(''))) {
+    if (group && above && !current && !afterBlank && !setApart) {
       above.people = allWithin(above.people, group);
     } else if (people.length > 0) {
       next.people = allWithin(people, current);
       above = next;
     } else if (!isHeading) {
-      current = group;
+      // A plain "鉦 太鼓 大太鼓" heads columns, and doesn't say that everyone plays all three.
+      current = group && (setApart || group.roles.length < 2) ? group : undefined;
       above = undefined;
     }
   });

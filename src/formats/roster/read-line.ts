@@ -1,5 +1,5 @@
 import { lengthOf } from '../../domain/names';
-import { NO_DETAILS, type Details } from '../../domain/roster/entry';
+import { NO_DETAILS, type Details, type Doubts } from '../../domain/roster/entry';
 import { gradeDetails } from './grade-details';
 import { possibleGrades } from './grade-words';
 import { isOddName, splitNameAndReading } from './line-names';
@@ -10,22 +10,34 @@ import { inOrder, readRoles } from './role-words';
 /** A name, and the parts of the line that follow it. */
 type Mention = { name: string; reading: string; parts: Part[] };
 
+/** The first two cells of each message in a chat's exported history. */
+const TIME_AND_SENDER = /^\d\d?:\d\d、[^、]*、/;
+/** Headings typed with spaces between them, or a chat's line with the time and the sender. */
+const ABOUT_THE_LIST = /学年|^\d\d?:\d\d/;
+const NEGATION = /[×✕❌]|ません|できない|不可|不参加|欠席|\b(not|can't|cannot)\b/;
+
 /** The people in a typed line: one in "山田 小3 鉦", two in "鉦：山田、佐藤", none in a greeting. */
 export function readLine(line: string): Details[] {
-  const written = splitLine(line);
-  const parts = written.filter(({ kind, text }) => kind !== 'text' || !isRemark(text));
+  const parts = splitLine(line.replace(TIME_AND_SENDER, '')).filter((part) => !isAside(part));
   const firstName = parts.findIndex(({ kind }) => kind === 'text');
   const detailed = parts.some(({ kind }) => kind !== 'text');
-  if (firstName === -1 || (!detailed && parts.length < 3 && isRemark(line))) return [];
+  const isAround = ABOUT_THE_LIST.test(line) || (parts.length < 3 && isRemark(line));
+  if (firstName === -1 || (!detailed && isAround)) return [];
 
   const shared = parts.slice(0, firstName);
   const mentions = toMentions(parts.slice(firstName));
   // "山田、太郎 小3" may be one child or two.
   const bare = mentions.filter((mention) => mention.parts.length === 0);
   const uneven = bare.length > 0 && bare.length < mentions.length;
+  const doubts = { name: uneven, roles: NEGATION.test(line) ? line : undefined };
   return mentions.map((mention) =>
-    toDetails({ ...mention, parts: [...shared, ...mention.parts] }, uneven),
+    toDetails({ ...mention, parts: [...shared, ...mention.parts] }, doubts),
   );
+}
+
+/** A greeting can go, but a sentence that names a role has to be asked about. */
+function isAside({ kind, text }: Part): boolean {
+  return kind === 'text' && isRemark(text) && readRoles(text).roles.length === 0;
 }
 
 function toMentions(parts: readonly Part[]): Mention[] {
@@ -54,7 +66,7 @@ function startsAnother({ parts }: Mention, part: Part, next: Part | undefined): 
   return part.kind === 'text' && (!first || next?.kind === first.kind);
 }
 
-function toDetails({ name, reading, parts }: Mention, unsureOfName: boolean): Details {
+function toDetails({ name, reading, parts }: Mention, aboutLine: Doubts): Details {
   const textsOf = (wanted: Part['kind']) =>
     parts.filter(({ kind }) => kind === wanted).map(({ text }) => text);
   const [first = [], second = first] = textsOf('grade').map(possibleGrades);
@@ -71,9 +83,9 @@ function toDetails({ name, reading, parts }: Mention, unsureOfName: boolean): De
     grade,
     roles: inOrder(roleTexts.flatMap((text) => readRoles(text).roles)),
     doubts: {
-      name: unsureOfName || isOddName(name),
+      name: aboutLine.name || isOddName(name),
       grade: doubt,
-      roles: textsOf('text').join(' ') || undefined,
+      roles: aboutLine.roles ?? (textsOf('text').join(' ') || undefined),
     },
   };
 }

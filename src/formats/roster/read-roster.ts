@@ -2,7 +2,7 @@ import Encoding from 'encoding-japanese';
 import type { Entry } from '../../domain/roster/entry';
 import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS, type RosterRefusal } from '../../domain/roster/refusal';
 import { isDescribed, readEntries } from './read-entries';
-import { toRows } from './rows';
+import { toRows, type Row } from './rows';
 import { splitText } from './split-text';
 import { readWorkbook, type Sheet } from './workbook';
 
@@ -14,9 +14,13 @@ export type Roster = readonly [RosterList, ...RosterList[]];
 
 export type RosterResult = { ok: true; roster: Roster } | { ok: false; cause: RosterRefusal };
 
+/** In characters: room for the most members' names on one line. */
+const LONGEST_ROW = 5000;
+
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls, or an .xlsx with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
+const NOT_TEXT = /[\u0000-\u0008\u001b]/;
 const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
 
 export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
@@ -37,7 +41,7 @@ export async function readRosterFile(bytes: Uint8Array): Promise<RosterResult> {
 
 export function readRosterText(text: string): RosterResult {
   if (text.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
-  if (text.includes('\0') || JSON_PDF_OR_MARKUP.test(text)) return refuse('notAList');
+  if (NOT_TEXT.test(text) || JSON_PDF_OR_MARKUP.test(text)) return refuse('notAList');
   return readSheets([{ name: '', grid: splitText(text) }]);
 }
 
@@ -45,14 +49,17 @@ function readSheets(sheets: readonly Sheet[]): RosterResult {
   const lists: RosterList[] = [];
   for (const { name, grid } of sheets) {
     const rows = toRows(grid);
-    const tooWide = rows.some(({ cells }) => cells.length > MAX_ROSTER_ROWS);
-    if (rows.length > MAX_ROSTER_ROWS || tooWide) return refuse('tooLarge');
+    if (rows.length > MAX_ROSTER_ROWS || rows.some(isTooLong)) return refuse('tooLarge');
     const entries = readEntries(rows, name);
     if (entries.length > MAX_ROSTER_ROWS) return refuse('tooLarge');
     lists.push({ sheet: name, entries });
   }
   const [first, ...others] = likeliestFirst(lists);
   return first ? { ok: true, roster: [first, ...others] } : refuse('noNames');
+}
+
+function isTooLong({ cells }: Row): boolean {
+  return cells.join().length > LONGEST_ROW;
 }
 
 /** A cover sheet reads as a few bare names, so those count only when no sheet has more to say. */

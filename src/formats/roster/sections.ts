@@ -1,4 +1,4 @@
-import { isHeadingRow, isNameField, readHeading } from './headings';
+import { holdsGrade, isHeadingRow, isNameField, readHeading } from './headings';
 import { filled, type Row } from './rows';
 
 /** The rows from one heading row to the next. Those above the first have no headings. */
@@ -23,7 +23,7 @@ export function splitSections(rows: readonly Row[]): Section[] {
 
 /** Such as 鉦, 太鼓 and 大太鼓 under a merged 担当, or 姓 and 名 under 氏名. */
 function isSecondHeadingRow({ cells }: Row, { headingRows, headings, rows }: Section): boolean {
-  if (headingRows.length !== 1 || rows.length > 0) return false;
+  if (headingRows.length !== 1 || rows.length > 0 || holdsGrade(cells)) return false;
   const namesColumn = (cell: string) => isNameField(readHeading(cell)?.field);
   const underName = cells[headings.findIndex(namesColumn)] ?? '';
   const known = filled(cells).filter((cell) => readHeading(cell) !== null);

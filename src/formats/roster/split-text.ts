@@ -15,11 +15,16 @@ export function splitText(written: string): string[][] {
 /** Papa Parse's own guess counts cells, and is misled by title rows and by commas between roles. */
 function likeliestSeparator(text: string): string {
   const sample = text.trimStart().split('\n', SAMPLE_ROWS).join('\n');
-  const scored = SEPARATORS.filter((separator) => sample.includes(separator)).map((separator) => {
-    const split = splitAt(separator, sample).filter((cells) => cells.length > 1);
-    const known = split.flat().filter((cell) => isPlainlyGrade(cell) || readHeading(cell)?.exact);
-    return { separator, score: split.length + known.length };
-  });
+  const scored = SEPARATORS.filter((separator) => sample.includes(separator)).flatMap(
+    (separator) => {
+      const split = splitAt(separator, sample).filter((cells) => cells.length > 1);
+      const known = split.flat().filter((cell) => isPlainlyGrade(cell) || readHeading(cell)?.exact);
+      // 、 is also plain punctuation, and makes columns only where headings or grades show them.
+      return separator === '、' && known.length === 0
+        ? []
+        : { separator, score: split.length + known.length };
+    },
+  );
   return scored.sort((a, b) => b.score - a.score)[0]?.separator ?? ',';
 }
 

@@ -75,6 +75,7 @@ export const roster = {
     useThisRow: 'Use this row',
     edit: 'Edit',
     skip: 'Skip',
+    skipRow: 'Skip this row',
     include: 'Include',
     spoken: (answer: string, name: string, row: number) => `${answer}: ${name}, row ${row}`,
   },
@@ -85,9 +86,10 @@ export const roster = {
   },
   fill: {
     title: 'Set many at once',
-    hint: 'This fills only what is missing. It changes nothing that the list or a member already has.',
+    hint: 'Choose, then tick the people below. Only blanks are filled.',
     everyone: 'Everyone',
-    apply: (count: number) => `Set for ${counted(count, 'person', 'people')}`,
+    apply: (count: number) =>
+      count === 0 ? 'Set' : `Set for ${counted(count, 'person', 'people')}`,
     done: (count: number) => `Set for ${counted(count, 'person', 'people')}.`,
   },
 

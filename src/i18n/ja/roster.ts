@@ -5,7 +5,7 @@ import type { roster as en } from '../en/roster';
 export const roster: typeof en = {
   title: 'まとめて追加',
   fileName: (day) => `メンバー名簿 ${day}`,
-  fields: { name: '名前', reading: 'ふりがな', grade: '学年', roles: '担当', inactive: '休止中' },
+  fields: { name: '名前', reading: 'ふりがな', grade: '学年', roles: '担当', inactive: '休会中' },
 
   source: {
     intro: 'お手元の名簿をそのまま取り込めます。登録する前に内容を確認できます。',
@@ -34,7 +34,7 @@ export const roster: typeof en = {
   row: (row) => `${row}行目`,
   unnamed: '（名前なし）',
   change: (field, before, after) => `${field}：${before} → ${after}`,
-  becomesInactive: '休止中になります',
+  becomesInactive: '休会中になります',
   sheets: '名簿のシートが複数あります。取り込むシートを選んでください。',
   startOver: '名簿を選び直す',
 
@@ -58,6 +58,7 @@ export const roster: typeof en = {
     useThisRow: 'この行を使う',
     edit: '修正',
     skip: '除外',
+    skipRow: 'この行を除外',
     include: '取り込む',
     spoken: (answer, name, row) => `${answer}：${name}、${row}行目`,
   },
@@ -68,9 +69,9 @@ export const roster: typeof en = {
   },
   fill: {
     title: '学年・担当をまとめて設定',
-    hint: '空欄だけを埋めます。名簿の内容や登録済みの内容は変わりません。',
+    hint: '学年や担当を選び、下で対象の人にチェックを入れてください。空欄だけを埋めます。',
     everyone: '全員',
-    apply: (count) => `${count}人に設定`,
+    apply: (count) => (count === 0 ? '設定' : `${count}人に設定`),
     done: (count) => `${count}人に設定しました。`,
   },
 

@@ -1,0 +1,91 @@
+import { answerGrade, answerName, answerRoles } from '../../domain/roster/answers';
+import type { Entry } from '../../domain/roster/entry';
+import type { Question } from '../../domain/roster/questions';
+import { describeQuestion } from '../../i18n/roster-question';
+import type { Strings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SIZE } from '../../ui/theme';
+import { useStrings } from '../../ui/use-strings';
+import { roleList } from './step-words';
+import type { ChangeEntries } from './use-draft';
+
+type Props = {
+  entry: Entry;
+  questions: readonly Question[];
+  onChange: ChangeEntries;
+  onEdit(): void;
+};
+
+/** Each question with the answers that take one tap, then Skip and Edit. */
+export function Questions({ entry, questions, onChange, onEdit }: Props) {
+  const t = useStrings();
+  const { spoken, edit, skip } = t.roster.answers;
+  const labelled = (label: string) => ({
+    label,
+    spokenLabel: spoken(label, entry.name, entry.row),
+  });
+
+  return (
+    <Column>
+      {questions.map((question) => {
+        const answers = answersTo(question, entry, t);
+        return (
+          <Column key={question.kind}>
+            <Row gap="xs">
+              <Icon name="problem" color="problem" size={SIZE.smallIcon} />
+              <Text variant="label" color="problem">
+                {describeQuestion(question, t)}
+              </Text>
+            </Row>
+            {answers.length > 0 && (
+              <Row wraps>
+                {answers.map(({ label, changed }) => (
+                  <Button
+                    key={label}
+                    {...labelled(label)}
+                    onPress={() => onChange(changed)}
+                    fills
+                  />
+                ))}
+              </Row>
+            )}
+          </Column>
+        );
+      })}
+      <Row wraps>
+        <Button kind="quiet" icon="edit" {...labelled(edit)} onPress={onEdit} fills />
+        <Button
+          kind="quiet"
+          icon="subtract"
+          {...labelled(skip)}
+          onPress={() => onChange([{ ...entry, leftOut: true }])}
+          fills
+        />
+      </Row>
+    </Column>
+  );
+}
+
+function answersTo(question: Question, entry: Entry, t: Strings) {
+  const { nameIsRight, only, useThisRow } = t.roster.answers;
+  const { name, roles } = entry;
+  switch (question.kind) {
+    case 'oddName':
+      return [{ label: nameIsRight, changed: [answerName(entry, name)] }];
+    case 'repeated':
+      return [{ label: useThisRow, changed: [{ ...question.first, leftOut: true }] }];
+    case 'unclearGrade':
+      return question.options.map((grade) => ({
+        label: t.common.grades[grade],
+        changed: [answerGrade(entry, grade)],
+      }));
+    case 'unclearRoles':
+      if (roles.length === 0) return [];
+      return [{ label: only(roleList(roles, t)), changed: [answerRoles(entry, roles)] }];
+    default:
+      return [];
+  }
+}
