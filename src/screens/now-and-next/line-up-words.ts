@@ -1,0 +1,22 @@
+import { roleGroups, timeAndPlace } from '../../domain/line-up';
+import type { RotationTable, Turn } from '../../domain/table';
+import type { Strings } from '../../i18n/strings';
+import type { TableNames } from '../../i18n/table-names';
+
+/** A whole turn in one breath: "Turn 3 of 20, 18:20. Bell: Aoi, Ben. Drum: Chie". */
+export function spokenLineUp(
+  table: RotationTable,
+  turn: Turn,
+  { nameOf }: TableNames,
+  t: Strings,
+): string {
+  const position = t.table.pager.spokenPosition(turn.index, table.turns.length);
+  const heading = t.common.list([position, timeAndPlace(table, turn)].filter(Boolean));
+  const roles = roleGroups(turn).map(({ role, slots }) => {
+    const names = slots.map(({ memberId }) =>
+      memberId === null ? t.common.emptySlot : nameOf(memberId),
+    );
+    return t.share.labelled(t.common.roles[role], t.common.list(names));
+  });
+  return [heading, ...roles].join('. ');
+}

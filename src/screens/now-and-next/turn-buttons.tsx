@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { RADIUS, SIZE, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useOneAtATime } from '../../ui/use-one-at-a-time';
+import { useStrings } from '../../ui/use-strings';
+import { useTheme } from '../../ui/use-theme';
+
+/** A second tap within this time is a slip of the thumb, and would skip a turn. */
+const DOUBLE_TAP_MS = 500;
+
+type Props = { label: string; onForward(): void; canGoBack: boolean; onBack(): void };
+
+/** The one big button, and a small way back beside it. */
+export function TurnButtons({ label, onForward, canGoBack, onBack }: Props) {
+  const { day } = useStrings();
+  const { colors } = useTheme();
+  const { run } = useOneAtATime();
+
+  function goForwardThenPause() {
+    onForward();
+    return new Promise((resume) => setTimeout(resume, DOUBLE_TAP_MS));
+  }
+
+  return (
+    <Row style={styles.row}>
+      <IconButton tinted icon="previous" label={day.back} disabled={!canGoBack} onPress={onBack} />
+      <Touchable
+        label={label}
+        onPress={() => run(goForwardThenPause)}
+        style={[styles.forward, { backgroundColor: colors.accent }]}
+      >
+        <Text variant="name" color="onAccent" centered>
+          {label}
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  forward: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: SIZE.mainButton + SPACE.s,
+    borderRadius: RADIUS.control,
+  },
+});
