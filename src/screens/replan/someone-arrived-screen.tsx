@@ -1,5 +1,6 @@
-import { Screen } from '../../ui/screen';
+import type { RotationTable } from '../../domain/table';
+import { Replan } from './replan';
 
-export function SomeoneArrivedScreen() {
-  return <Screen title="PLACEHOLDER">{null}</Screen>;
+export function SomeoneArrivedScreen({ table }: { table: RotationTable }) {
+  return <Replan table={table} kind="arrived" />;
 }

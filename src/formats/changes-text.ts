@@ -1,0 +1,34 @@
+import type { Handover, TurnChanges } from '../domain/changes';
+import type { RotationTable } from '../domain/table';
+import type { Strings } from '../i18n/strings';
+import type { TableNames } from '../i18n/table-names';
+import { message, turnHeading } from './table-text';
+
+/** `table` is the re-planned one. */
+export type Replanned = Readonly<{
+  table: RotationTable;
+  fromTurn: number;
+  changes: readonly TurnChanges[];
+  approved: boolean;
+}>;
+
+export function changesText(
+  { table, fromTurn, changes, approved }: Replanned,
+  names: TableNames,
+  t: Strings,
+): string {
+  const words = t.day.replan;
+  const heading = approved ? words.changedFrom(fromTurn) : words.proposedFrom(fromTurn);
+  const turns = changes.map(({ turn, handovers }) => [
+    turnHeading(table, turn, t),
+    ...handovers.map((handover) =>
+      t.share.labelled(t.common.roles[handover.role], handoverText(handover, names, t)),
+    ),
+  ]);
+  return message(table, [[heading], ...turns, [words.restUnchanged]], t);
+}
+
+/** "Aoi → Ben". */
+export function handoverText({ from, to }: Handover, { nameOf }: TableNames, t: Strings): string {
+  return [from, to].map((id) => (id === null ? t.share.gap : nameOf(id))).join(' → ');
+}
