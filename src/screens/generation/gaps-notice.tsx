@@ -4,7 +4,6 @@ import { causeOfGaps, gapsOf } from '../../domain/gaps';
 import { countEmptySlots, type RotationTable } from '../../domain/table';
 import { Button } from '../../ui/button';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { WarningBar } from './warning-bar';
 
@@ -12,7 +11,6 @@ import { WarningBar } from './warning-bar';
 export function GapsNotice({ table }: { table: RotationTable }) {
   const { common, generation } = useStrings();
   const [open, setOpen] = useState(false);
-  const largeText = useLargeText();
   const words = generation.gaps;
   const count = countEmptySlots(table.turns);
   const title = words.titles[causeOfGaps(table)](count);
@@ -30,7 +28,7 @@ export function GapsNotice({ table }: { table: RotationTable }) {
   return (
     <WarningBar
       title={title}
-      details={largeText && !open ? [] : lines}
+      details={lines}
       maxLines={open ? undefined : 1}
       expanded={open}
       onPress={() => setOpen(!open)}

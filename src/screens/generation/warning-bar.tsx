@@ -5,6 +5,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useLargeText } from '../../ui/use-large-text';
 import { useTheme } from '../../ui/use-theme';
 
 type Props = {
@@ -21,6 +22,8 @@ type Props = {
 /** A problem in few enough lines to stay in view. A tap tells more. */
 export function WarningBar({ title, details, maxLines, expanded, onPress, children }: Props) {
   const { colors } = useTheme();
+  const isCramped = useLargeText() && !expanded;
+  const shown = isCramped ? details.slice(0, 1) : details;
   const foldIcon = expanded ? 'fold' : 'unfold';
   return (
     <View style={[styles.bar, { backgroundColor: colors.problemSoft }]}>
@@ -35,8 +38,8 @@ export function WarningBar({ title, details, maxLines, expanded, onPress, childr
           <Text variant="label" color="problem">
             {title}
           </Text>
-          {details.map((detail) => (
-            <Text key={detail} variant="detail" numberOfLines={maxLines}>
+          {shown.map((detail) => (
+            <Text key={detail} variant="detail" numberOfLines={isCramped ? 1 : maxLines}>
               {detail}
             </Text>
           ))}

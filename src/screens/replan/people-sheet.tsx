@@ -3,9 +3,9 @@ import type { Attendance } from '../../domain/attendance';
 import { peopleAmong } from '../../domain/member';
 import type { RotationTable } from '../../domain/table';
 import { Button } from '../../ui/button';
+import { PeopleChecklist } from '../../ui/people-checklist';
 import { Sheet } from '../../ui/sheet';
 import { useStrings } from '../../ui/use-strings';
-import { PeopleChecklist } from '../rule-setup/people-checklist';
 import { useChoices } from './use-choices';
 
 type Props = {

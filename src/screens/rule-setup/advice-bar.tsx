@@ -6,7 +6,6 @@ import { applyChange, type Remedy } from '../../assigner/advice/remedies';
 import type { Person } from '../../domain/member';
 import { useApp } from '../../state/app-context';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { WarningBar } from '../generation/warning-bar';
 import { AdviceSheet } from './advice-sheet';
@@ -27,7 +26,6 @@ export function AdviceBar({ candidates, values, onChange }: Props) {
   const { device } = useApp();
   const [open, setOpen] = useState(false);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCramped = useLargeText() || isTyping;
 
   // Deferred, so that a stepper shows its new number before the counting starts.
   const settled = useDeferredValue(values);
@@ -54,8 +52,8 @@ export function AdviceBar({ candidates, values, onChange }: Props) {
     <>
       <WarningBar
         title={title}
-        details={isCramped ? [] : causes.slice(0, 1)}
-        maxLines={MOST_LINES}
+        details={causes.slice(0, 1)}
+        maxLines={isTyping ? 1 : MOST_LINES}
         onPress={showRemedies}
       />
       {open && (

@@ -9,12 +9,12 @@ import { Chip } from '../../ui/chip';
 import { Field, FieldError } from '../../ui/field';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { PeopleChecklist, toggleAll } from '../../ui/people-checklist';
 import { Sheet } from '../../ui/sheet';
 import { useDialogs } from '../../ui/use-dialogs';
 import { useStrings } from '../../ui/use-strings';
 import { AwayTurns, type AwayRange } from './away-turns';
 import { namesText } from './names';
-import { PeopleChecklist, toggleAll } from './people-checklist';
 
 type Props = {
   period: AwayPeriod;

@@ -2,10 +2,10 @@ import { useState, type ComponentProps } from 'react';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field';
 import { ListRow } from '../../ui/list-row';
+import { PeopleChecklist } from '../../ui/people-checklist';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
-import { PeopleChecklist } from './people-checklist';
 
 export function MembersField(checklist: ComponentProps<typeof PeopleChecklist>) {
   const { common, setup } = useStrings();

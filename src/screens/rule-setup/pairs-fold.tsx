@@ -3,11 +3,11 @@ import { peopleAmong, type Person } from '../../domain/member';
 import type { ForbiddenPair } from '../../domain/table';
 import { Button } from '../../ui/button';
 import { Fold } from '../../ui/fold';
+import { PeopleChecklist, type Ids } from '../../ui/people-checklist';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
 import { namesText, pairText } from './names';
-import { PeopleChecklist, type Ids } from './people-checklist';
 import { RemovableRow } from './removable-row';
 
 type Props = {

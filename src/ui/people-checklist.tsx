@@ -1,9 +1,9 @@
 import { memo, useCallback } from 'react';
-import type { Person } from '../../domain/member';
-import { Badge } from '../../ui/badge';
-import { CheckRow } from '../../ui/list-row';
-import { PeopleList } from '../../ui/people-list';
-import { useStrings } from '../../ui/use-strings';
+import type { Person } from '../domain/member';
+import { Badge } from './badge';
+import { CheckRow } from './list-row';
+import { PeopleList } from './people-list';
+import { useStrings } from './use-strings';
 
 export type Ids = readonly string[];
 
