@@ -5,7 +5,10 @@ export type EveryField<T> = Record<keyof T, z.ZodMiniType>;
 
 export const id = z.string().check(z.minLength(1));
 
-export const timestamp = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
+export const timestamp = z.union(
+  [z.iso.datetime({ offset: true, local: true }), z.iso.date()],
+  'Not an ISO 8601 time',
+);
 
 export function hasNoRepeats(ids: readonly string[]): boolean {
   return new Set(ids).size === ids.length;

@@ -1,6 +1,6 @@
 import { ref } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
-import type { Device, Stop } from '../../device/device';
+import type { Stop } from '../../device/device';
 import type { App, Store } from '../store';
 import { openDisk, type DiskDevice } from './disk';
 import { joinEntries, toEntries, type SavedData } from './entries';

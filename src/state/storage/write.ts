@@ -49,7 +49,10 @@ export async function replaceEntries(disk: Disk, entries: readonly Entry[]): Pro
 async function removeDiscarded(disk: Disk): Promise<void> {
   for (const [listKey, keys] of disk.discardLists) {
     // A change-over that reported failure may have been written all the same, so set it straight.
-    await disk.storage.setItem(listKey, JSON.stringify(keys));
+    const json = JSON.stringify(keys);
+    const stored = await disk.storage.getItem(listKey);
+    if (stored !== null && stored !== json) await disk.storage.setItem(listKey, json);
+
     await removeKeys(disk, [...keys, listKey]);
     disk.discardLists.delete(listKey);
   }
