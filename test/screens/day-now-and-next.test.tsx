@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { labelTurn } from '../../src/domain/edits';
+import { TYPE } from '../../src/ui/theme';
 import { aMember, aTable } from '../support/builders';
 import { launchApp, restartApp, savedData } from '../support/launch-app';
 import { goBack, press, wait } from '../support/person';
@@ -43,6 +45,23 @@ test('a forbidden pair who play together are not given away', async () => {
   await open({ ...table, rules: { ...table.rules, forbiddenPairs: [['Aoi', 'Ben']] } });
   expect(screen.queryByText(/pair|broken/i)).toBeNull();
   expect(now()).toHaveAccessibleName('Now, Turn 1 of 3. Bell: Aoi. Drum: Ben');
+});
+
+describe('the names', () => {
+  async function sizeOfNamesNeeding(height: number) {
+    await open();
+    fireEvent(now(), 'layout', { nativeEvent: { layout: { height: 600 } } });
+    fireEvent(now(), 'contentSizeChange', 390, height);
+    return StyleSheet.flatten(screen.getByText('Aoi').props.style).fontSize;
+  }
+
+  test('are poster-sized when both line-ups fit', async () => {
+    expect(await sizeOfNamesNeeding(600)).toBe(TYPE.poster.fontSize);
+  });
+
+  test("shrink when they don't", async () => {
+    expect(await sizeOfNamesNeeding(700)).toBeLessThan(TYPE.poster.fontSize);
+  });
 });
 
 describe('moving on', () => {

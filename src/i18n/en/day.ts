@@ -44,7 +44,7 @@ export const day = {
   },
 
   replan: {
-    tryAnotherTurn: 'You can choose another turn below.',
+    tryAnotherTurn: 'You can choose another turn.',
     newMember: 'Add a new member',
     notInTable: 'Not in this table yet',
     awayIn: (turns: readonly number[]) => `Away in ${turnList(turns)}`,

@@ -44,7 +44,7 @@ export const day: typeof en = {
   },
 
   replan: {
-    tryAnotherTurn: '下のボタンでほかの番も選べます。',
+    tryAnotherTurn: 'ほかの番も選べます。',
     newMember: '新しいメンバーを登録',
     notInTable: 'この当番表には未参加',
     awayIn: (turns) => `不在 ${turnList(turns)}`,

@@ -23,11 +23,13 @@ export function RoleLine({ role, slots, ...look }: RoleGroup & NameLook) {
 
   return (
     <View style={[styles.line, !stacked && styles.row, { borderColor: colors.line }]}>
-      <View style={[stacked ? styles.above : styles.beside, { backgroundColor: roles[role].soft }]}>
-        <RoleIcon role={role} size={SIZE.smallIcon} />
-        <Text variant="caption" centered style={{ color: roles[role].ink }}>
-          {common.roles[role]}
-        </Text>
+      <View style={{ backgroundColor: roles[role].soft }}>
+        <View style={stacked ? styles.above : styles.beside}>
+          <RoleIcon role={role} size={SIZE.smallIcon} />
+          <Text variant="caption" centered style={{ color: roles[role].ink }}>
+            {common.roles[role]}
+          </Text>
+        </View>
       </View>
       <View style={[styles.players, !stacked && styles.fills]}>
         <View style={styles.tags}>
@@ -71,6 +73,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   beside: {
     width: SIZE.target + SPACE.xs,
+    flexGrow: 1,
+    // Beside a long list of names, the mark stays near the first one.
+    maxHeight: 2.5 * SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACE.xxs,
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
   fills: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -BORDER.thin },
   tag: {
+    // Just under half, so that rounding never pushes the second name onto a line of its own.
     minWidth: '49.5%',
     maxWidth: '100%',
     paddingLeft: SPACE.s,

@@ -1,10 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { goToTurn } from '../navigation/go-to-turn';
+import { useLeaveSheet } from '../import/use-leave-sheet';
 import { ChangeList } from './change-list';
 import type { Proposal } from './use-proposal';
 import { useShareChanges } from './use-share-changes';
@@ -14,17 +14,10 @@ type Props = { proposal: Proposal; onUndo(): void };
 /** The last step: the changes stay in view, to read out or to send to the families. */
 export function ApprovedChanges({ proposal: { table, attendance, changes }, onUndo }: Props) {
   const { common, day } = useStrings();
-  const navigation = useNavigation();
+  const leave = useLeaveSheet();
   const share = useShareChanges({ table, fromTurn: attendance.fromTurn, changes, approved: true });
   const words = day.replan;
   useAnnouncement(words.approved);
-
-  function close() {
-    // The second of two quick taps would close the screen beneath as well.
-    if (!navigation.isFocused()) return;
-    if (navigation.canGoBack()) navigation.goBack();
-    else goToTurn(table.id, attendance.fromTurn);
-  }
 
   return (
     <Screen
@@ -32,7 +25,7 @@ export function ApprovedChanges({ proposal: { table, attendance, changes }, onUn
       scrolls={false}
       footer={
         <>
-          <Button label={common.done} onPress={close} />
+          <Button label={common.done} onPress={() => leave(router.back)} />
           {changes.length > 0 && (
             <Button kind="main" icon="share" label={words.shareChanges} onPress={share} />
           )}

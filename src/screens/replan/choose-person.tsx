@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { PersonPicker } from '../../ui/people-list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { SearchProgress } from '../generation/search-progress';
 import type { Search } from '../generation/use-search';
@@ -34,36 +35,44 @@ export function ChoosePerson({ table, kind, suggestedTurn, search, onChoose }: P
   const canAddMember = kind === 'arrived' && table.source === 'local';
   const newMember = { icon: 'add', label: day.replan.newMember, onPress: addMember } as const;
   const isEmpty = choices.people.length === 0;
+  const searching = search.progress !== null;
+  // In large text, the stepper would leave the list no room unless it scrolls away with it.
+  const largeText = useLargeText();
+
+  const stepper = (
+    <TurnStepper
+      table={table}
+      kind={kind}
+      fromTurn={fromTurn}
+      disabled={searching}
+      onChange={setChosenTurn}
+    />
+  );
 
   return (
     <Screen
       title={day[kind].title}
       headerRight={canAddMember && !isEmpty && <IconButton {...newMember} />}
       scrolls={isEmpty}
-      footer={
-        <>
-          <SearchProgress search={search} />
-          <TurnStepper
-            table={table}
-            kind={kind}
-            fromTurn={fromTurn}
-            disabled={search.progress !== null}
-            onChange={setChosenTurn}
-          />
-        </>
-      }
+      footer={searching ? <SearchProgress search={search} /> : !largeText && stepper}
     >
       {isEmpty ? (
-        <EmptyState title={day[kind].nobody(fromTurn)} message={day.replan.tryAnotherTurn}>
-          {canAddMember && <Button {...newMember} />}
-        </EmptyState>
+        <>
+          {largeText && stepper}
+          <EmptyState title={day[kind].nobody(fromTurn)} message={day.replan.tryAnotherTurn}>
+            {canAddMember && <Button {...newMember} />}
+          </EmptyState>
+        </>
       ) : (
         <PersonPicker
           {...choices}
           intro={
-            <Text role="heading" variant="title">
-              {day[kind].question}
-            </Text>
+            <>
+              {largeText && stepper}
+              <Text role="heading" variant="title">
+                {day[kind].question}
+              </Text>
+            </>
           }
           onPick={({ id }) => onChoose({ kind, memberIds: [id], fromTurn })}
         />

@@ -25,7 +25,7 @@ export function useProposal(table: RotationTable) {
   const [latest, setLatest] = useState<Proposal | null>(null);
   const stored = () => findTable(app.store, table.id);
 
-  // An import can replace the table meanwhile, and a proposal for the old one must not overwrite it.
+  // A proposal lapses when anything else changes the table, such as an undo or an import.
   const expected = latest?.approved ? latest.table : latest?.before;
   const proposal = expected === table ? latest : null;
 
