@@ -1,5 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { press, type } from '../support/person';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { press, type, wait } from '../support/person';
 import { previewList, savedMembers } from '../support/roster-screen';
 
 async function confirmed(phone) {
@@ -65,6 +65,14 @@ test('those who were not ticked stay to be set next', async () => {
   await press('Set for 1 person');
   expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox', { name: 'Aoi' })).toBeNull();
+});
+
+test("the second tap of a double tap doesn't answer the row's next question", async () => {
+  await previewList(['Aoi 2年 bell, flute']);
+  fireEvent.press(screen.getByRole('button', { name: 'E2: Aoi, row 1' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Just Bell: Aoi, row 1' }));
+  await wait(1000);
+  expect(screen.getByText('Needs an answer: 1')).toBeOnTheScreen();
 });
 
 test('a skipped row is not added', async () => {

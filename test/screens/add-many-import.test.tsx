@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import 'fflate';
 import { readFileSync } from 'node:fs';
 import { aMember, someMembers } from '../support/builders';
-import { savedData } from '../support/launch-app';
+import { launchApp, savedData } from '../support/launch-app';
 import { doublePress, goBack, press, type } from '../support/person';
 import { openAddMany, previewList, savedMembers } from '../support/roster-screen';
 
@@ -28,6 +28,14 @@ test('a file saved by Japanese Excel is added', async () => {
   const phone = await chooseFile(fixture('japanese-excel.csv'));
   await press('Confirm');
   expect(await savedMembers(phone)).toContain('髙橋 花/E6/bell+drum');
+});
+
+test("the roster's CSV from one phone gives the same members on another", async () => {
+  const { phone: first } = await launchApp({ at: '/members', members: [{ ...aoi, name: '=Aoi' }] });
+  await press('Export members as CSV');
+  const second = await chooseFile(first.sharedFiles[0].text);
+  await press('Confirm');
+  expect(await savedMembers(second)).toEqual(['=Aoi/E2/bell']);
 });
 
 test("a workbook's other list can be taken too", async () => {

@@ -108,6 +108,10 @@ describe('without headings', () => {
     expect(read(row)).toEqual([TARO]);
   });
 
+  test('a line that stands alone above the list is its title', () => {
+    expect(read('本町 若連', '', '山田 太郎,小3,鉦')).toEqual([TARO]);
+  });
+
   test('the reading may come before the name', () => {
     expect(read('やまだ たろう,山田 太郎,小3,鉦')).toEqual([TARO_READ]);
   });

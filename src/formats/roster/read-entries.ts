@@ -41,6 +41,10 @@ export function isDescribed({ grade, roles, doubts }: Details): boolean {
   return grade !== null || roles.length > 0 || Boolean(doubts.grade?.options.length);
 }
 
+function isComplete({ grade, roles }: Details): boolean {
+  return grade !== null && roles.length > 0;
+}
+
 function readRow(row: Row, layouts: readonly Layout[]): RowRead {
   const cells = filled(row.cells);
   const inColumns = layouts.flatMap((layout) => readCells(row.cells, layout) ?? []);
@@ -66,12 +70,18 @@ function hasGradeInName({ name, grade }: Details): boolean {
   return grade === null && splitLine(name).some(({ kind }) => kind === 'grade');
 }
 
-/** Above the first heading row, text with no grade or role is a title, whatever it says. */
+/**
+ * Text with no grade or role is a title, whatever it says, if it stands above the first heading row,
+ * or alone above a blank row and a member who has a grade or role.
+ */
 function dropTitles(read: readonly RowRead[]): void {
+  const [first, second] = read;
+  const standsAlone = first && second && !adjoin(first, second) && second.people.some(isDescribed);
   const firstHeading = read.findIndex(({ isHeading }) => isHeading);
-  for (const above of read.slice(0, Math.max(firstHeading, 0))) {
+  for (const above of read.slice(0, Math.max(firstHeading, standsAlone ? 1 : 0))) {
+    // In "令和 6年 本町" the year only looks like a grade.
     const isTitle = isRemark(above.row.cells.join(' '));
-    above.people = isTitle ? [] : above.people.filter(isDescribed);
+    above.people = above.people.filter(isTitle ? isComplete : isDescribed);
   }
 }
 
@@ -82,10 +92,10 @@ function dropTitles(read: readonly RowRead[]): void {
 function applyGroups(read: readonly RowRead[]): void {
   let current: Group | undefined;
   let above: RowRead | undefined;
-  read.forEach((next, i) => {
-    const { row, people, group, setApart, isHeading } = next;
-    const afterBlank = read[i - 1]?.row.number !== row.number - 1;
-    if (group && above && !current && !afterBlank && !setApart) {
+  for (const [i, next] of read.entries()) {
+    const previous = read[i - 1];
+    const { people, group, setApart, isHeading } = next;
+    if (group && above && !current && !setApart && previous && adjoin(previous, next)) {
       above.people = allWithin(above.people, group);
     } else if (people.length > 0) {
       next.people = allWithin(people, current);
@@ -95,7 +105,11 @@ function applyGroups(read: readonly RowRead[]): void {
       current = group && (setApart || group.roles.length < 2) ? group : undefined;
       above = undefined;
     }
-  });
+  }
+}
+
+function adjoin(upper: RowRead, lower: RowRead): boolean {
+  return upper.row.number + 1 === lower.row.number;
 }
 
 function allWithin(people: readonly Details[], group: Group | undefined): readonly Details[] {

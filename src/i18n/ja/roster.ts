@@ -68,7 +68,7 @@ export const roster: typeof en = {
     names: { E: '小学生', J: '中学生', H: '高校生' },
   },
   fill: {
-    title: '学年・担当をまとめて設定',
+    title: 'まとめて設定',
     hint: '学年や担当を選び、下で対象の人にチェックを入れてください。空欄だけを埋めます。',
     everyone: '全員',
     apply: (count) => (count === 0 ? '設定' : `${count}人に設定`),

@@ -11,9 +11,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useStrings } from '../../ui/use-strings';
-
-/** Confirm takes this button's place, and must not get the second tap of a double tap. */
-const DOUBLE_TAP_MS = 300;
+import { waitOutDoubleTap } from './double-tap';
 
 type Props = { text: string; onChangeText(text: string): void; onRead(roster: Roster): void };
 
@@ -29,7 +27,8 @@ export function ListSource({ text, onChangeText, onRead }: Props) {
   }
 
   async function readText() {
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    // Confirm takes this button's place.
+    await waitOutDoubleTap();
     show(readRosterText(text));
   }
 

@@ -8,7 +8,9 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SIZE } from '../../ui/theme';
+import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
+import { waitOutDoubleTap } from './double-tap';
 import { roleList } from './step-words';
 import type { ChangeEntries } from './use-draft';
 
@@ -22,11 +24,18 @@ type Props = {
 /** Each question with the answers that take one tap, then Skip and Edit. */
 export function Questions({ entry, questions, onChange, onEdit }: Props) {
   const t = useStrings();
+  const { run } = useOneAtATime();
   const { spoken, edit, skip } = t.roster.answers;
   const labelled = (label: string) => ({
     label,
     spokenLabel: spoken(label, entry.name, entry.row),
   });
+
+  async function answer(changed: readonly Entry[]) {
+    onChange(changed);
+    // The next question's answers move up under the finger.
+    await waitOutDoubleTap();
+  }
 
   return (
     <Column>
@@ -46,7 +55,7 @@ export function Questions({ entry, questions, onChange, onEdit }: Props) {
                   <Button
                     key={label}
                     {...labelled(label)}
-                    onPress={() => onChange(changed)}
+                    onPress={() => run(() => answer(changed))}
                     fills
                   />
                 ))}
