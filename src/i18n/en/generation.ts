@@ -37,12 +37,18 @@ export const generation = {
   },
 
   gaps: {
+    title: 'Empty slots',
     titles: {
       unfillable: (count: number) => `${counted(count, 'slot')} can't be filled`,
       noneFound: (count: number) => `${counted(count, 'gap')}: no fuller table was found`,
       edited: (count: number) => counted(count, 'empty slot'),
     } satisfies Record<GapCause, unknown>,
     line: (role: string, turns: readonly number[]) => `${role}: ${turnList(turns)}`,
+    whatNext: {
+      unfillable: 'No table under these rules is fuller. Ease a rule, or include more players.',
+      noneFound: 'A fuller table may exist. Try Regenerate, or ease a rule.',
+      edited: 'Tap an empty slot in Edit to fill it. If nobody is free, ease a rule.',
+    } satisfies Record<GapCause, string>,
     toRules: 'Review the rules',
   },
 };

@@ -7,7 +7,7 @@ function forRoles(roles: readonly string[]): string {
 }
 
 export const advice: typeof en = {
-  warning: (count) => `このままでは${count}枠以上が空きます`,
+  warning: (count) => `${count}枠以上が空きます`,
   title: '空きをなくすには',
 
   pace: {

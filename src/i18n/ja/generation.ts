@@ -34,12 +34,20 @@ export const generation: typeof en = {
   },
 
   gaps: {
+    title: '空いている枠',
     titles: {
-      unfillable: (count) => `このルールでは${count}枠が埋まりません`,
+      unfillable: (count) => `${count}枠は埋められません`,
       noneFound: (count) => `空き${count}枠：埋め方が見つかりませんでした`,
       edited: (count) => `空きが${count}枠あります`,
     },
     line: (role, turns) => `${role}：${turnList(turns)}`,
+    whatNext: {
+      unfillable:
+        'このルールでは、どう組んでもこれ以上は埋まりません。ルールをゆるめるか、参加する人を増やしてください。',
+      noneFound: 'もっと埋まる組み方があるかもしれません。作り直すか、ルールをゆるめてください。',
+      edited:
+        '編集画面で空きをタップすると埋められます。入れる人がいなければ、ルールをゆるめてください。',
+    },
     toRules: 'ルールを見直す',
   },
 };

@@ -6,8 +6,8 @@ export const setup: typeof en = {
   titleAndRules: 'タイトルとルール',
   generate: '作成',
   noMembers: {
-    title: '先にメンバーを登録しましょう',
-    message: '当番表は、登録したメンバーから作ります。',
+    title: 'メンバーがいません',
+    message: '当番表を作る前に、メンバーを登録してください。',
     addOne: 'メンバーを追加',
   },
   noRoom: 'これ以上作成できません',

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -12,46 +11,44 @@ type Props = {
   title: string;
   details: readonly string[];
   /** Each detail is cut after this many lines. Screen readers get all of it. */
-  maxLines?: number;
-  /** For a bar that unfolds in place, rather than leading somewhere. */
-  expanded?: boolean;
+  maxLines: number;
   onPress(): void;
-  children?: ReactNode;
 };
 
-/** A problem in few enough lines to stay in view. A tap tells more. */
-export function WarningBar({ title, details, maxLines, expanded, onPress, children }: Props) {
+/** A problem in few enough lines to stay in view. A tap tells the rest. */
+export function WarningBar({ title, details, maxLines, onPress }: Props) {
   const { colors } = useTheme();
-  const isCramped = useLargeText() && !expanded;
-  const shown = isCramped ? details.slice(0, 1) : details;
-  const foldIcon = expanded ? 'fold' : 'unfold';
+  const largeText = useLargeText();
+  const shown = largeText ? details.slice(0, 1) : details;
   return (
-    <View style={[styles.bar, { backgroundColor: colors.problemSoft }]}>
-      <Touchable
-        label={[title, ...details].join('\n')}
-        aria-expanded={expanded}
-        onPress={onPress}
-        style={styles.row}
-      >
-        <Icon name="problem" color="problem" />
-        <Column gap="xxs" fills>
-          <Text variant="label" color="problem">
-            {title}
+    <Touchable
+      label={[title, ...details].join('\n')}
+      onPress={onPress}
+      style={[styles.bar, { backgroundColor: colors.problemSoft }]}
+    >
+      <Icon name="problem" color="problem" />
+      <Column gap="xxs" fills>
+        <Text variant="label" color="problem">
+          {title}
+        </Text>
+        {shown.map((detail) => (
+          <Text key={detail} variant="detail" numberOfLines={largeText ? 1 : maxLines}>
+            {detail}
           </Text>
-          {shown.map((detail) => (
-            <Text key={detail} variant="detail" numberOfLines={isCramped ? 1 : maxLines}>
-              {detail}
-            </Text>
-          ))}
-        </Column>
-        <Icon name={expanded === undefined ? 'next' : foldIcon} color="problem" />
-      </Touchable>
-      {children}
-    </View>
+        ))}
+      </Column>
+      <Icon name="next" color="problem" />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.m, borderRadius: RADIUS.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.s },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.card,
+  },
 });

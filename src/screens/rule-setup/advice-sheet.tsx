@@ -36,7 +36,7 @@ export function AdviceSheet({ setup, warning, causes, onApply, onClose }: Props)
 
   return (
     <Sheet title={words.title} onClose={onClose}>
-      <Notice tone="problem" title={warning} message={causes.join('\n')} />
+      <Notice tone="problem" title={warning} message={causes.join('\n\n')} />
       <Section title={words.remedies} hint={words.generateAnyway}>
         {remedies === null && <ActivityIndicator color={colors.accent} />}
         {remedies?.length === 0 && <Text>{words.noRemedy}</Text>}

@@ -70,6 +70,8 @@ export function AwaySheet({ period, people, turnCount, timing, onDone, onClose }
   );
   return (
     <Sheet title={words.title} footer={footer} onClose={close}>
+      {/* The turns come first: they have a default, which must not go unseen. */}
+      <AwayTurns range={range} turnCount={turnCount} timing={timing} onChange={setRange} />
       <Section title={words.who}>
         <ListRow title={words.byName} detail={namesText(away, t)} onPress={() => setByName(true)} />
         <Field label={words.wholeGrades}>
@@ -86,7 +88,6 @@ export function AwaySheet({ period, people, turnCount, timing, onDone, onClose }
           </Row>
         </Field>
       </Section>
-      <AwayTurns range={range} turnCount={turnCount} timing={timing} onChange={setRange} />
     </Sheet>
   );
 }

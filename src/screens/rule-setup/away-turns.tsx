@@ -49,7 +49,7 @@ export function AwayTurns({ range, turnCount, timing, onChange }: Props) {
         options={KINDS}
         labelOf={(kind) => words.kinds[kind]}
         value={kindOf(range)}
-        onChange={(kind) => onChange(usualRange(kind, turnCount))}
+        onChange={(kind) => kind !== kindOf(range) && onChange(usualRange(kind, turnCount))}
       />
       <Stepper
         label={words.from}

@@ -33,11 +33,13 @@ function NewTableForm() {
   const { form, allowLeaving } = useRuleForm(blank, search, generate);
 
   async function generate(values: FormValues): Promise<void> {
-    if (values.rules.memberIds.length === 0) return tell(setup.errors.noMembers);
+    const entered = { ...blank, ...toDetails(values), rules: toRules(values.rules) };
+    const draft = toDraft(entered, app.store);
+    if (draft.memberSnapshot.length === 0) return tell(setup.errors.noMembers);
     // A file may have been imported while the form was open.
     if (!hasRoomForTable(app.store)) return tell(setup.noRoom, common.tableLimit(MAX_TABLES));
-    const entered = { ...blank, ...toDetails(values), rules: toRules(values.rules) };
-    const plan = await search.run((seed) => generateTable(toDraft(entered, app.store), seed));
+
+    const plan = await search.run((seed) => generateTable(draft, seed));
     if (!plan) return;
 
     const params = { id: addTable(app, plan.table).id };
