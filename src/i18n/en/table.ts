@@ -22,14 +22,6 @@ export const table = {
     pdf: 'PDF',
     exportPdf: 'Export PDF',
     now: 'Now',
-    nowAndNext: 'Now and next',
-    overview: 'Whole table',
-    statistics: 'Statistics',
-    placement: 'Member placement',
-    left: 'Someone left',
-    arrived: 'Someone arrived',
-    rules: 'Title and rules',
-    regenerate: 'Regenerate',
   },
 
   edit: {

@@ -22,14 +22,6 @@ export const table: typeof en = {
     pdf: 'PDF',
     exportPdf: 'PDFを書き出す',
     now: '今と次',
-    nowAndNext: '今と次',
-    overview: '全体表',
-    statistics: '集計',
-    placement: 'メンバーの出番',
-    left: '帰った人がいる',
-    arrived: '来た人がいる',
-    rules: 'タイトルとルール',
-    regenerate: '作り直す',
   },
 
   edit: {

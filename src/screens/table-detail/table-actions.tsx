@@ -23,13 +23,13 @@ export function TableActions({ table, turn }: { table: RotationTable; turn: numb
   }
 
   const more: MenuItem[] = [
-    { icon: 'overview', title: words.overview, onPress: opens('overview') },
-    { icon: 'statistics', title: words.statistics, onPress: opens('statistics') },
-    { icon: 'member', title: words.placement, onPress: opens('placement') },
-    { icon: 'left', title: words.left, onPress: opens('left', { turn }) },
-    { icon: 'arrived', title: words.arrived, onPress: opens('arrived', { turn }) },
-    { icon: 'rules', title: words.rules, onPress: opens('rules') },
-    { icon: 'regenerate', title: words.regenerate, onPress: regenerate },
+    { icon: 'overview', title: t.overview.title, onPress: opens('overview') },
+    { icon: 'statistics', title: t.statistics.title, onPress: opens('statistics') },
+    { icon: 'member', title: t.statistics.placement, onPress: opens('placement') },
+    { icon: 'left', title: t.day.left.title, onPress: opens('left', { turn }) },
+    { icon: 'arrived', title: t.day.arrived.title, onPress: opens('arrived', { turn }) },
+    { icon: 'rules', title: t.setup.titleAndRules, onPress: opens('rules') },
+    { icon: 'regenerate', title: t.generation.regenerate, onPress: regenerate },
   ];
 
   return (
@@ -44,12 +44,7 @@ export function TableActions({ table, turn }: { table: RotationTable; turn: numb
           spokenLabel={words.exportPdf}
           onPress={exportPdf}
         />
-        <ToolButton
-          icon="now"
-          label={words.now}
-          spokenLabel={words.nowAndNext}
-          onPress={opens('now')}
-        />
+        <ToolButton icon="now" label={words.now} spokenLabel={t.day.title} onPress={opens('now')} />
         <ToolButton icon="more" label={t.common.more} onPress={() => setMenuOpen(true)} />
       </Row>
       {menuOpen && <Menu title={table.title} items={more} onClose={() => setMenuOpen(false)} />}

@@ -33,8 +33,8 @@ export function TableDetailScreen({ table }: { table: RotationTable }) {
         paging={paging}
         header={
           <>
-            <TableFacts table={table} />
             <TableProblems table={table} />
+            <TableFacts table={table} />
           </>
         }
         renderPage={(turn) => <TurnPage table={table} turn={turn} />}

@@ -52,10 +52,10 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
 
   const header = (
     <>
+      <TableProblems table={table} />
       <Text variant="detail" color="muted">
         {words.edit.hint}
       </Text>
-      <TableProblems table={table} />
     </>
   );
 

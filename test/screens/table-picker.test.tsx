@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { aMember, aTable, someMembers } from '../support/builders';
+import { press, type } from '../support/person';
+import { openTable, savedLineUps, spokenSlots } from '../support/turn-pager';
+
+const members = ['Aoi', 'Ben', 'Chie'].map((name) => aMember(name));
+const aoiThenBen = [{ drum: ['Aoi'] }, { drum: ['Ben'] }];
+
+async function openPicker(table) {
+  const { phone } = await openTable(table, '/edit');
+  await press(spokenSlots()[0]);
+  return phone;
+}
+
+const candidates = () =>
+  screen.getAllByRole('button', { name: /, \d+ turn/ }).map((row) => row.props.accessibilityLabel);
+
+describe('the picker', () => {
+  it('starts with whoever has played least, and says how often', async () => {
+    await openPicker(aTable(aoiThenBen, { members }));
+    expect(candidates()).toEqual(['Chie, 0 turns', 'Ben, 1 turn']);
+  });
+
+  it.each([
+    ["Doesn't play this role", { members: [aMember('Aoi'), aMember('Ben', { roles: ['bell'] })] }],
+    ['Not enough rest', { rules: { minRest: 1 } }],
+    ['Too many turns in a row', { rules: { maxConsecutive: 1 } }],
+    ['Away', { rules: { absences: [{ memberId: 'Ben', from: 0, to: 0 }] } }],
+  ])('gives the reason "%s"', async (reason, changes) => {
+    await openPicker(aTable(aoiThenBen, changes));
+    expect(screen.getByLabelText(`Ben, 1 turn, ${reason}`)).toHaveTextContent(reason, {
+      exact: false,
+    });
+  });
+
+  it('gives a forbidden pair as a reason', async () => {
+    const rules = { forbiddenPairs: [['Ben', 'Chie']] };
+    await openPicker(aTable([{ drum: ['Aoi', 'Ben'] }], { members, rules }));
+    expect(candidates()).toContain('Chie, 0 turns, Forbidden pair');
+  });
+
+  it('finds a member by reading', async () => {
+    const hana = aMember('花', { reading: 'はな' });
+    await openPicker(aTable(aoiThenBen, { members: [...members, hana] }));
+    await type('Search by name', 'ハナ');
+    expect(candidates()).toEqual(['花, 0 turns']);
+  });
+
+  it('draws only the first rows of 400 members', async () => {
+    await openPicker(aTable([{ drum: ['M01'] }], { members: someMembers(400) }));
+    expect(candidates().length).toBeLessThan(20);
+  });
+});
+
+describe('picking a member', () => {
+  it('saves an eligible one at once, with no question', async () => {
+    const phone = await openPicker(aTable(aoiThenBen, { members }));
+    await press('Chie, 0 turns');
+    expect(await savedLineUps(phone)).toEqual([['Chie'], ['Ben']]);
+  });
+
+  it('is announced', async () => {
+    const phone = await openPicker(aTable(aoiThenBen, { members }));
+    await press('Chie, 0 turns');
+    expect(phone.announcements).toContain('Chie placed');
+  });
+
+  it('who is already in the turn swaps the two slots', async () => {
+    await openPicker(aTable([{ bell: ['Aoi'], drum: ['Ben'] }]));
+    await press('Ben, 1 turn, Already in this turn: tap to swap');
+    expect(spokenSlots()).toEqual(['Turn 1 of 1, bell, Ben', 'Turn 1 of 1, drum, Aoi']);
+  });
+
+  it('who would break a rule says who, which rule and where', async () => {
+    const phone = await openPicker(aTable(aoiThenBen, { rules: { minRest: 1 } }));
+    await press(/^Ben, /);
+    expect(phone.alert).toMatchObject({
+      title: 'This breaks a rule',
+      message: 'Ben: Not enough rest (turns 1–2)',
+    });
+  });
+
+  it('changes nothing when the warning is declined', async () => {
+    const phone = await openPicker(aTable(aoiThenBen, { rules: { minRest: 1 } }));
+    await press(/^Ben, /);
+    await phone.answer('Cancel');
+    expect(await savedLineUps(phone)).toEqual([['Aoi'], ['Ben']]);
+  });
+
+  it('can go on with someone else after a declined warning', async () => {
+    const phone = await openPicker(aTable(aoiThenBen, { members, rules: { minRest: 1 } }));
+    await press(/^Ben, /);
+    await phone.answer('Cancel');
+    await press('Chie, 0 turns');
+    expect(spokenSlots()).toEqual(['Turn 1 of 2, drum, Chie']);
+  });
+});
