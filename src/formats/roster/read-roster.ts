@@ -20,7 +20,8 @@ const LONGEST_ROW = 5000;
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls, or an .xlsx with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
-const NOT_TEXT = /[\u0000-\u0008\u001b]/;
+/** Control codes, or the halves of characters that binary data gives when it is read as UTF-16. */
+const NOT_TEXT = /[\u0000-\u0008\u001b\p{Cs}]/u;
 const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
 
 export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
