@@ -25,18 +25,18 @@ export function memberText(
   t: Strings,
 ): string {
   const turns = placementsOf(table, memberId).map(({ turn, role }) =>
-    t.share.labelled(turnHeading(table, turn, t), t.common.roles[role]),
+    t.share.turnWithRole(turnHeading(table, turn, t), t.common.roles[role]),
   );
   const lines = turns.length > 0 ? turns : [t.share.noTurns];
   return message(table, [[t.share.turnsOf(nameOf(memberId)), ...lines]], t);
 }
 
-function turnHeading(table: RotationTable, turn: Turn, t: Strings): string {
+export function turnHeading(table: RotationTable, turn: Turn, t: Strings): string {
   return `■ ${t.common.turn(turn.index)} ${timeAndPlace(table, turn)}`.trimEnd();
 }
 
 /** Ends with when the table was last changed, since a chat may hold several versions of it. */
-function message(table: RotationTable, paragraphs: string[][], t: Strings): string {
+export function message(table: RotationTable, paragraphs: string[][], t: Strings): string {
   const heading = table.eventDate ? [table.title, t.common.day(table.eventDate)] : [table.title];
   const ending = [t.share.lastChanged(t.common.moment(table.updatedAt))];
   return [heading, ...paragraphs, ending].map((lines) => lines.join('\n')).join('\n\n');

@@ -10,7 +10,7 @@ export const COLUMN_WIDTH = (SHEET_WIDTH - COLUMN_GAP) / 2;
 export const NAME_WIDTH = 95;
 export const GRADE_HEIGHT = 15;
 
-const NAME_BOX = { width: NAME_WIDTH - 2 * CELL_PADDING, size: 14, minSize: 11 };
+const NAME_BOX = { width: NAME_WIDTH - 2 * CELL_PADDING, size: 13, minSize: 11 };
 
 /** A placement is a role's icon and a turn's number, with the time below if the table has times. */
 export const PLACEMENTS_PER_LINE = 5;

@@ -55,7 +55,7 @@ export const STYLE = markup`<style>
   tbody tr:nth-child(even) { background: ${TINT} }
   .turn { display: flex; align-items: center }
   .turn b { flex: none; width: ${TURN_NUMBER_WIDTH}pt; font-size: 18pt }
-  .turn div { padding-right: ${CELL_PADDING - 1}pt; font-weight: 400; text-align: left }
+  .turn div { padding-right: ${CELL_PADDING - RULE_WIDTH}pt; font-weight: 400; text-align: left }
   .line { display: flex; align-items: center; min-height: var(--line); text-align: center }
   .line p { width: var(--lane); padding: 0 ${CELL_PADDING}pt }
   .gap {

@@ -14,7 +14,7 @@ export const share: typeof en = {
   tableText: '当番表をテキストで',
   tableTextDetail: 'アプリがない人も読めます',
   memberText: '1人の出番をテキストで',
-  whoseTurns: 'だれの出番を送りますか？',
+  whoseTurns: 'メンバーを選ぶ',
 
   asFile: 'ファイルで送る',
   tableFile: '当番表ファイル',
@@ -42,5 +42,6 @@ export const share: typeof en = {
   noTurns: '出番なし',
   lastChanged: (moment) => `最終更新 ${moment}`,
   turnsOf: (name) => `${name}さんの出番`,
+  turnWithRole: (turn, role) => `${turn}（${role}）`,
   labelled: (label, value) => `${label}：${value}`,
 };
