@@ -3,6 +3,8 @@ import type { ShareOutcome } from '../device/device';
 import { useDialogs } from './use-dialogs';
 import { useStrings } from './use-strings';
 
+type OpenSheet = () => Promise<ShareOutcome>;
+
 /**
  * `share(open)` runs something that opens the share sheet. It says so when sharing is unavailable,
  * and offers Retry under `failureTitle` when it fails. Success is silent: the sheet doesn't tell
@@ -14,13 +16,10 @@ export function useSharing() {
   // The phone refuses a second sheet while one is on its way.
   const isSharing = useRef(false);
 
-  async function share(
-    open: () => Promise<ShareOutcome>,
-    failureTitle = t.share.failed,
-  ): Promise<void> {
+  async function share(open: OpenSheet, failureTitle = t.share.failed): Promise<void> {
     if (isSharing.current) return;
     isSharing.current = true;
-    const outcome = await open().catch(() => 'failed');
+    const outcome = await attempt(open);
     isSharing.current = false;
 
     if (outcome === 'unavailable') await tell(t.common.sharingUnavailable);
@@ -31,4 +30,12 @@ export function useSharing() {
   }
 
   return share;
+}
+
+async function attempt(open: OpenSheet): Promise<ShareOutcome | 'failed'> {
+  try {
+    return await open();
+  } catch {
+    return 'failed';
+  }
 }

@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { RotationTable } from '../../domain/table';
 import { Section } from '../../ui/card';
 import { Divider } from '../../ui/divider';
+import { Column } from '../../ui/layout';
 import { CheckRow, ListRow } from '../../ui/list-row';
 import { PersonPicker } from '../../ui/people-list';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 import { useTableSharing } from './use-table-sharing';
@@ -19,23 +22,22 @@ export function ShareScreen({ table }: { table: RotationTable }) {
 
   return (
     <Screen title={words.title}>
-      <Section title={words.onPaper}>
+      <Ways title={words.onPaper}>
         <ListRow
           icon="print"
           title={words.pdf}
           detail={words.pdfDetail}
           onPress={() => sharing.sharePdf({ findYourName })}
         />
-        <Divider />
         <CheckRow
           title={words.withFindYourName}
           detail={words.withFindYourNameDetail}
           checked={findYourName}
           onPress={() => setFindYourName(!findYourName)}
         />
-      </Section>
+      </Ways>
 
-      <Section title={words.inChat}>
+      <Ways title={words.inChat}>
         <ListRow
           icon="chat"
           title={words.tableText}
@@ -44,9 +46,9 @@ export function ShareScreen({ table }: { table: RotationTable }) {
         />
         <Divider />
         <ListRow icon="member" title={words.memberText} onPress={() => setPickingMember(true)} />
-      </Section>
+      </Ways>
 
-      <Section title={words.asFile}>
+      <Ways title={words.asFile}>
         <ListRow
           icon="file"
           title={words.tableFile}
@@ -60,7 +62,7 @@ export function ShareScreen({ table }: { table: RotationTable }) {
           detail={words.csvDetail}
           onPress={sharing.shareCsv}
         />
-      </Section>
+      </Ways>
 
       {/* It stays open after a pick, to go from one family to the next. */}
       {isPickingMember && (
@@ -71,3 +73,16 @@ export function ShareScreen({ table }: { table: RotationTable }) {
     </Screen>
   );
 }
+
+function Ways({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Section title={title}>
+      <Column gap="xs" style={styles.rows}>
+        {children}
+      </Column>
+    </Section>
+  );
+}
+
+// Rows bring their own padding, so they take back some of the card's.
+const styles = StyleSheet.create({ rows: { marginVertical: -SPACE.m } });

@@ -1,6 +1,5 @@
 import type { RotationTable } from '../../domain/table';
 import { safeFileName } from '../../formats/file-name';
-import { describeRefusal } from '../../formats/files/describe-refusal';
 import { describeExportRefusal } from '../../formats/files/describe-refusal';
 import { writeTableFile, type Audience } from '../../formats/files/write-file';
 import { tableSheet, type SheetOptions } from '../../formats/pdf/table-sheet';
@@ -35,7 +34,7 @@ export function useTableSharing(table: RotationTable) {
     if (!audience) return;
     const file = writeTableFile(table, audience, device.now());
     if (file.ok) await share(() => device.shareFile({ kind: 'table', name, text: file.text }));
-    else await tell(t.files.cannotExport, describeRefusal(file.refusal, t));
+    else await tell(t.files.cannotExport, describeExportRefusal(file.refusal, t));
   }
 
   function askAudience() {
