@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ROLES, type Role } from '../domain/roles';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -6,6 +6,7 @@ import { RoleIcon } from './role-icon';
 import { Text } from './text';
 import { BORDER, RADIUS, SIZE, SPACE } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useStrings } from './use-strings';
 import { useTheme } from './use-theme';
 
@@ -17,12 +18,14 @@ type Props = {
 };
 
 export function RoleChooser({ label, value, onChange }: Props) {
+  const isLargeText = useLargeText();
+
   function toggle(toggled: Role) {
     onChange(ROLES.filter((role) => value.includes(role) !== (role === toggled)));
   }
 
   return (
-    <Row wraps role="group" aria-label={label} style={styles.tiles}>
+    <Row role="group" aria-label={label} style={[styles.tiles, isLargeText && styles.stacked]}>
       {ROLES.map((role) => (
         <RoleTile
           key={role}
@@ -49,14 +52,14 @@ function RoleTile({ role, checked, onPress }: { role: Role; checked: boolean; on
       onPress={onPress}
       style={[styles.tile, look]}
     >
-      <Row gap="xs">
+      <View style={styles.mark}>
         <Icon
           name={checked ? 'checkboxOn' : 'checkboxOff'}
           color={checked ? 'text' : 'outline'}
           size={SIZE.smallIcon}
         />
-        <RoleIcon role={role} size={SIZE.largeIcon} />
-      </Row>
+      </View>
+      <RoleIcon role={role} size={SIZE.largeIcon} />
       <Text variant="label" centered style={{ color: roles[role].ink }}>
         {word}
       </Text>
@@ -66,13 +69,17 @@ function RoleTile({ role, checked, onPress }: { role: Role; checked: boolean; on
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
+  stacked: { flexDirection: 'column' },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.s,
-    paddingHorizontal: SPACE.xxs,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: BORDER.thin,
   },
+  mark: { position: 'absolute', top: SPACE.s, left: SPACE.s },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_MEMBERS } from '../../domain/limits';
 import type { Member } from '../../domain/member';
 import { useApp } from '../../state/app-context';
@@ -41,13 +42,18 @@ function NewMemberForm({ previous, onAddAnother }: Props) {
       footer={
         <>
           <FieldsToCheck form={form} />
-          <Row wraps>
-            <Button
-              fills
-              label={words.form.saveAndAddAnother}
-              onPress={() => saveAnd(onAddAnother)}
-            />
-            <Button fills kind="main" label={common.save} onPress={() => saveAnd(close)} />
+          {/* One row at any width, to leave room for the form above the keyboard. */}
+          <Row style={styles.buttons}>
+            <Row fills>
+              <Button
+                fills
+                label={words.form.saveAndAddAnother}
+                onPress={() => saveAnd(onAddAnother)}
+              />
+            </Row>
+            <Row style={styles.save}>
+              <Button fills kind="main" label={common.save} onPress={() => saveAnd(close)} />
+            </Row>
           </Row>
         </>
       }
@@ -57,3 +63,5 @@ function NewMemberForm({ previous, onAddAnother }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' }, save: { minWidth: '40%' } });

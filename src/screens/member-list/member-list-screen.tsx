@@ -37,7 +37,7 @@ export function MemberListScreen() {
           <IconButton
             icon="share"
             label={words.exportCsv}
-            onPress={() => share(async () => shareRoster(app))}
+            onPress={() => share(() => shareRoster(app))}
           />
         )
       }
@@ -60,8 +60,8 @@ function CountAndSchoolYear({ shown }: { shown: readonly Member[] }) {
   const { common, members: words } = useStrings();
   const inactive = shown.filter((member) => member.inactive).length;
   return (
-    <Row wraps style={styles.apart}>
-      <Text variant="label" color="muted">
+    <Row wraps style={styles.bar}>
+      <Text variant="label" color="muted" style={styles.count}>
         {inactive > 0
           ? words.countWithInactive(shown.length, inactive)
           : common.memberCount(shown.length)}
@@ -100,12 +100,8 @@ function AddButtons() {
   );
 }
 
-// The margins take back the quiet button's own padding, so that its words line up with the list.
 const styles = StyleSheet.create({
-  apart: {
-    justifyContent: 'space-between',
-    rowGap: 0,
-    marginVertical: -SPACE.s,
-    marginRight: -SPACE.m,
-  },
+  // Takes back the quiet button's own padding, so that its words line up with the list.
+  bar: { marginVertical: -SPACE.xs, marginRight: -SPACE.m },
+  count: { flex: 1, minWidth: '25%' },
 });

@@ -24,27 +24,29 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
       onPress={() => router.navigate({ pathname: '/members/[id]', params: { id } })}
       style={styles.row}
     >
-      <Column gap="xs" fills>
-        <Row wraps style={styles.names}>
-          <Text variant="strong" color={inactive ? 'muted' : 'text'}>
-            {name}
-          </Text>
-          {reading ? (
-            <Text variant="detail" color="muted">
-              {reading}
+      <Row fills wraps>
+        <Column gap="xs" fills style={styles.facts}>
+          <Row wraps style={styles.names}>
+            <Text variant="strong" color={inactive ? 'muted' : 'text'}>
+              {name}
             </Text>
-          ) : null}
-        </Row>
-        <Row gap="xs" wraps>
-          {inactive && <Badge text={words.inactive} />}
-          {roles.map((role) => (
-            <RoleBadge key={role} role={role} />
-          ))}
-        </Row>
-      </Column>
-      <Text variant="strong" color="accent">
-        {grade}
-      </Text>
+            {reading ? (
+              <Text variant="detail" color="muted">
+                {reading}
+              </Text>
+            ) : null}
+          </Row>
+          <Row gap="xs" wraps>
+            {inactive && <Badge text={words.inactive} />}
+            {roles.map((role) => (
+              <RoleBadge key={role} role={role} />
+            ))}
+          </Row>
+        </Column>
+        <Text variant="strong" color="accent">
+          {grade}
+        </Text>
+      </Row>
       <Icon name="next" color="outline" />
     </Touchable>
   );
@@ -52,5 +54,7 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.s },
+  // With large text, a long grade goes below rather than squeeze the name.
+  facts: { minWidth: '55%' },
   names: { rowGap: 0 },
 });

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { CheckRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 
 type AnswerProps = {
@@ -49,12 +50,15 @@ export const PreschoolerRow = memo(function PreschoolerRow({
 export const PupilRow = memo(function PupilRow({ member, movesUp = true, onAnswer }: AnswerProps) {
   const { grades } = useStrings().common;
   const change = useChangeWords(member, member.grade, nextGrade(member.grade));
+  const outcome = movesUp ? change.shown : grades[member.grade];
+  const isLargeText = useLargeText();
   return (
     <CheckRow
       title={member.name}
       spokenLabel={change.spoken}
       checked={movesUp}
-      trailing={<Text>{movesUp ? change.shown : grades[member.grade]}</Text>}
+      detail={isLargeText ? outcome : undefined}
+      trailing={!isLargeText && <Text>{outcome}</Text>}
       onPress={() => onAnswer(member.id, !movesUp)}
     />
   );
@@ -63,10 +67,8 @@ export const PupilRow = memo(function PupilRow({ member, movesUp = true, onAnswe
 export function MovedRow({ member }: { member: Member }) {
   const change = useChangeWords(member, previousGrade(member.grade), member.grade);
   return (
-    <Row accessible aria-label={change.spoken} style={styles.row}>
-      <Column fills>
-        <Text variant="strong">{member.name}</Text>
-      </Column>
+    <Row wraps accessible aria-label={change.spoken} style={[styles.row, styles.apart]}>
+      <Text variant="strong">{member.name}</Text>
       <Text>{change.shown}</Text>
     </Row>
   );
@@ -81,4 +83,7 @@ function useChangeWords({ name }: Member, from: Grade, to: Grade) {
   };
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.m } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.m },
+  apart: { justifyContent: 'space-between' },
+});
