@@ -4,7 +4,7 @@ import fileTypes from './src/device/file-types.json';
 
 const APP_ID = 'app.hayashirota';
 const NAME = { en: 'Hayashi Rota', ja: 'お囃子当番' };
-const COLOR = { indigo: '#1F2A56', paper: '#F7F1E3', night: '#10152E' };
+const COLOR = { indigo: '#1F2A56', paper: '#F7F1E3', amber: '#F4B942', night: '#10152E' };
 
 const OWN_FILES = [
   { ...fileTypes.table, description: 'Hayashi Rota table' },
@@ -83,7 +83,7 @@ const config: ExpoConfig = {
     intentFilters: [
       {
         action: 'VIEW',
-        category: ['DEFAULT'],
+        category: ['DEFAULT', 'BROWSABLE'],
         data: [
           { scheme: 'content' },
           { scheme: 'file' },
@@ -109,6 +109,7 @@ const config: ExpoConfig = {
     // Replace holds the old data and the new at once, and either can be as large as a file.
     ['./plugins/with-storage-size', { megabytes: 256 }],
     './plugins/with-no-device-transfer',
+    ['./plugins/with-accent-color', { light: COLOR.indigo, dark: COLOR.amber }],
   ],
 };
 
