@@ -1,6 +1,5 @@
 import type { Question } from '../../src/device/device';
 import { element } from './browser-element';
-import './browser-dialog.css';
 
 export function askInDialog<Value extends string>(question: Question<Value>) {
   const { title, message = '', choices, dismissLabel } = question;

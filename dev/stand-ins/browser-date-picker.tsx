@@ -1,6 +1,5 @@
 import type { DateTimePickerProps } from '../../src/device/device';
 import { calendarDayOf, localDate, timeOfDayOf } from '../../src/domain/calendar';
-import './browser-dialog.css';
 
 const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 

@@ -1,3 +1,4 @@
+/* The stand-ins for the alert and the date picker. */
 dialog {
   width: 260px;
   padding: 20px;
@@ -20,4 +21,9 @@ dialog :is(button, input) {
   min-height: 44px;
   margin-top: 8px;
   font: inherit;
+}
+
+/* A phone draws no ring round the field that has the keyboard. */
+#root :is(input, textarea) {
+  outline: none;
 }
