@@ -15,3 +15,17 @@ export function seededRandom(seed: number): Random {
   next();
   return next;
 }
+
+export function pick<T>(items: readonly T[], random: Random): T | undefined {
+  return items[Math.floor(random() * items.length)];
+}
+
+export function shuffled<T>(items: readonly T[], random: Random): T[] {
+  const result: T[] = [];
+  for (const item of items) {
+    const place = Math.floor(random() * (result.length + 1));
+    result.push(result[place] ?? item);
+    result[place] = item;
+  }
+  return result;
+}

@@ -1,27 +1,72 @@
-import { reasonToLeave, type DroppedPin } from '../domain/pins';
-import type { RotationTable } from '../domain/table';
-import { firstPass } from './first-pass';
+import { fairShare } from '../domain/fair-share';
+import { keepPinsFrom } from '../domain/pins';
+import { toPlayers } from '../domain/players';
+import { sumOf } from '../domain/sum';
+import { countEmptySlots, type RotationTable } from '../domain/table';
+import { createBoard, type Board, type Musician } from './board';
+import { inSlices } from './effort';
 import type { Plan } from './plan';
+import { search, type Goal } from './search';
+import { tryToEnter } from './steps';
+import { toTable } from './to-table';
 
 export type ReplanRequest = Readonly<{ fromTurn: number; newcomerIds?: readonly string[] }>;
 
-/** Mends `draft`, whose absences and people are already up to date, from one turn on. */
+// Few exchanges are free of changes, so a re-plan leans on shakes.
+const GOAL: Goal = {
+  figures: ['silent', 'empty', 'owed', 'changes'],
+  patience: 300_000,
+  shakesPerDrift: 4,
+};
+
+/** Puts everyone back where they were, as far as the rules allow. Any other place is a change. */
+function restoreOldTable(board: Board, { memberSnapshot, rules, turns }: RotationTable): void {
+  const oldRows = toPlayers(memberSnapshot, rules, turns);
+  for (const musician of board.musicians) {
+    const oldRoleIn = oldRows.get(musician.id)?.roleIn ?? [];
+    musician.oldRoleIn = oldRoleIn;
+    for (const section of board.sections) {
+      if (oldRoleIn[section.turn] === section.role) tryToEnter(board, musician, section);
+    }
+  }
+}
+
+/** A newcomer is due their fair share of the remaining turns, rounded, and at least one. */
+function promiseShares(
+  board: Board,
+  draft: RotationTable,
+  { fromTurn, newcomerIds = [] }: ReplanRequest,
+): void {
+  const remaining = draft.turns.slice(fromTurn);
+  const filled = sumOf(remaining, ({ slots }) => slots.length) - countEmptySlots(remaining);
+  const presenceOf = ({ awayIn }: Musician) =>
+    awayIn.slice(fromTurn).filter((away) => !away).length;
+  const everyonePresent = sumOf(board.musicians, presenceOf);
+  for (const newcomer of board.musicians.filter(({ id }) => newcomerIds.includes(id))) {
+    const share = Math.max(1, Math.round(fairShare(filled, presenceOf(newcomer), everyonePresent)));
+    const pinned = newcomer.roleIn.slice(fromTurn).filter(Boolean).length;
+    const owed = Math.max(0, share - pinned);
+    newcomer.due = newcomer.played + owed;
+    board.cost.owed += owed;
+  }
+}
+
+/**
+ * Mends `draft`, whose absences and people are already up to date, from one turn on. What the
+ * search proves holds only beside the turns already played, so the table doesn't carry it.
+ */
 export function* replanTable(
   draft: RotationTable,
-  { fromTurn }: ReplanRequest,
+  request: ReplanRequest,
   seed: number,
 ): Generator<number, Plan> {
-  const droppedPins: DroppedPin[] = [];
-  const turns = draft.turns.map((turn) => ({
-    ...turn,
-    slots: turn.slots.map((slot) => {
-      const { role, memberId } = slot;
-      if (turn.index < fromTurn || memberId === null) return slot;
-      const reason = reasonToLeave(draft, turn.index, memberId);
-      if (reason && slot.pinned) droppedPins.push({ turn: turn.index, role, memberId, reason });
-      return reason ? { role, memberId: null } : slot;
-    }),
-  }));
-  const table = yield* firstPass({ ...draft, turns }, fromTurn, seed);
-  return { table, droppedPins };
+  const { turns, droppedPins } = keepPinsFrom(draft, request.fromTurn);
+  const board = createBoard({ ...draft, turns }, seed, request.fromTurn);
+  promiseShares(board, draft, request);
+  restoreOldTable(board, draft);
+  yield* inSlices(board, search(board, GOAL));
+
+  const table = toTable(board, draft.turns);
+  const staysEdited = draft.state === 'edited' && table.state !== 'partial';
+  return { table: staysEdited ? { ...table, state: 'edited' } : table, droppedPins };
 }

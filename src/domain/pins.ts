@@ -9,8 +9,10 @@ export type DroppedPin = Readonly<{
   reason: 'memberAway' | 'memberGone' | 'slotGone';
 }>;
 
+type PinnedTurns = { turns: Turn[]; droppedPins: DroppedPin[] };
+
 /** Why a member can't stay in a turn, not even by override, or null if they can. */
-export function reasonToLeave(
+function reasonToLeave(
   { rules }: RotationTable,
   turn: number,
   memberId: string,
@@ -20,10 +22,7 @@ export function reasonToLeave(
 }
 
 /** Copies the pins of `table` into `emptyTurns`, which may differ in number and in their slots. */
-export function carryPins(
-  table: RotationTable,
-  emptyTurns: readonly Turn[],
-): { turns: Turn[]; droppedPins: DroppedPin[] } {
+export function carryPins(table: RotationTable, emptyTurns: readonly Turn[]): PinnedTurns {
   const turns = emptyTurns.map((turn) => ({ ...turn, slots: [...turn.slots] }));
   const droppedPins: DroppedPin[] = [];
   for (const { index: turn, slots } of table.turns) {
@@ -36,5 +35,25 @@ export function carryPins(
       else newSlots[free] = { role, memberId, pinned };
     }
   }
+  return { turns, droppedPins };
+}
+
+/** The table's own turns, with everything but the pins cleared from `fromTurn` on. */
+export function keepPinsFrom(table: RotationTable, fromTurn: number): PinnedTurns {
+  const droppedPins: DroppedPin[] = [];
+  const keepIfPinned = (slot: Slot, turn: number): Slot => {
+    const { role, memberId, pinned } = slot;
+    if (pinned && memberId !== null) {
+      const reason = reasonToLeave(table, turn, memberId);
+      if (!reason) return slot;
+      droppedPins.push({ turn, role, memberId, reason });
+    }
+    return { role, memberId: null };
+  };
+  const turns = table.turns.map((turn) =>
+    turn.index < fromTurn
+      ? turn
+      : { ...turn, slots: turn.slots.map((slot) => keepIfPinned(slot, turn.index)) },
+  );
   return { turns, droppedPins };
 }

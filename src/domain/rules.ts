@@ -51,6 +51,10 @@ export function isInTurn(player: Player, turn: number): boolean {
   return player.roleIn[turn] !== null;
 }
 
+/** Do the member's own turns nearby rule this one out? */
+export const isTooTired: Rule = (player, turn, role, rest) =>
+  needsRest(player, turn, role, rest) || playsTooLong(player, turn, role, rest);
+
 /** The search asks this at every step, so it names each rule rather than list the broken ones. */
 export function mayPlay(player: Player, turn: number, role: Role, rest: RestRules): boolean {
   return !(
@@ -61,6 +65,11 @@ export function mayPlay(player: Player, turn: number, role: Role, rest: RestRule
     lacksSkill(player, turn, role, rest) ||
     isKeptApart(player, turn, role, rest)
   );
+}
+
+/** How many turns away, either way, someone's own turn can still tire them. */
+export function restReach({ minRest, maxConsecutive }: RestRules): number {
+  return minRest > 0 ? minRest : maxConsecutive;
 }
 
 /** The hardest that anyone may work: `stint` turns in a row, then `pause` turns off, and again. */

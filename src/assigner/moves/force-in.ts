@@ -1,0 +1,35 @@
+import { isTooTired, restReach } from '../../domain/rules';
+import { hasRoom, type Board, type Musician, type Section } from '../board';
+import { pick } from '../random';
+import { changesFor, leave, tryToEnter } from '../steps';
+
+/** Takes the musician out of nearby turns until they are rested for `section`, and gives those. */
+export function restFor(board: Board, musician: Musician, { turn, role }: Section): Section[] {
+  const reach = restReach(board.rest);
+  const left: Section[] = [];
+  while (isTooTired(musician, turn, role, board.rest)) {
+    const nearby = musician.sectionIn.slice(Math.max(0, turn - reach), turn + reach + 1);
+    const section = pick(nearby.filter(Boolean), board.random);
+    if (!section) break;
+    leave(board, musician, section);
+    left.push(section);
+  }
+  return left;
+}
+
+/** Puts the musician in, and takes out whatever is in the way, unless that is fixed. */
+export function forceIn(board: Board, musician: Musician, section: Section): void {
+  const { turn, players } = section;
+  if (musician.awayIn[turn] || musician.sectionIn[turn] === section) return;
+
+  const isInTheWay = (player: Musician) =>
+    player === musician || musician.keptApartFrom.includes(player);
+  for (const other of board.sectionsIn[turn] ?? []) {
+    for (const player of other.players.filter(isInTheWay)) leave(board, player, other);
+  }
+  restFor(board, musician, section);
+  const ousted =
+    players.find((player) => changesFor(player, section) > 0) ?? pick(players, board.random);
+  if (ousted && !hasRoom(section)) leave(board, ousted, section);
+  tryToEnter(board, musician, section);
+}

@@ -1,0 +1,97 @@
+import { rowOf, surplusOf, type Board } from '../board';
+import type { Work } from '../effort';
+import { chooseBestRow } from '../market/best-row';
+import type { Bidder, Job, Market, Opening } from '../market/market';
+import { shuffled } from '../random';
+import { changesFor, leave, tryToEnter } from '../steps';
+
+// Many forbidden pairs lock a tight table: no small move helps, as whole teams have to be redrawn.
+// So everyone picks a whole row, again and again, and may crowd a section or meet a partner.
+// Crowded sections pay less each round and meetings cost more, until the rows nearly fit together.
+
+const ROUNDS = 50;
+
+// Amounts of pay. Each taker of a job lowers its pay by 1 for the next.
+const TOP_WAGE = 5;
+const FIRST_FINE = 0.3;
+const BONUS_PER_TURN_BEHIND = 0.3;
+const PRICE_OF_A_CHANGE = 0.3;
+/** Keeps people who are alike from all choosing alike. */
+const WHIM = 0.2;
+
+// How prices move in one round.
+const PRICE_STEP = 0.4;
+const BONUS_PACE = 0.1;
+const FINE_FADING = 0.99;
+
+/** The player who keeps a role from falling silent is worth twice as much. */
+function topWage({ section }: Job, players: number): number {
+  return players <= 1 && !section.hasFixedPlayer ? 2 * TOP_WAGE : TOP_WAGE;
+}
+
+function quote(board: Board, opening: Opening, bonus: number): void {
+  let extra = bonus + WHIM * (board.random() - 0.5);
+  for (const { first, second, fine } of opening.meetings) {
+    if ((first === opening ? second : first).chosen) extra -= FIRST_FINE + fine.value;
+  }
+  opening.pay = -Infinity;
+  for (const job of opening.jobs) {
+    const wage = job.wage.value + job.section.size - job.takers - 0.5;
+    const change = PRICE_OF_A_CHANGE * changesFor(opening.musician, job.section);
+    const pay = Math.min(wage, topWage(job, job.takers + 1)) + extra - change;
+    if (pay > opening.pay) {
+      opening.pay = pay;
+      opening.bestJob = job;
+    }
+  }
+}
+
+function chooseAgain(board: Board, bidder: Bidder, fairly: boolean): void {
+  const { musician, openings, bonus } = bidder;
+  for (const opening of openings) {
+    if (opening.chosen) opening.chosen.takers--;
+    if (opening.longestStint > 0) quote(board, opening, bonus.value);
+  }
+  chooseBestRow(bidder);
+
+  let turnsBehind = -surplusOf(board, musician) / board.totals.present;
+  for (const { chosen, turn } of openings) {
+    if (musician.sectionIn[turn]) turnsBehind++;
+    if (!chosen) continue;
+    chosen.takers++;
+    turnsBehind--;
+  }
+  if (fairly) bonus.value += BONUS_PACE * (BONUS_PER_TURN_BEHIND * turnsBehind - bonus.value);
+  board.effort += 3 * openings.length;
+}
+
+function movePrices({ jobs, meetings }: Market): void {
+  for (const job of jobs) {
+    const wage = job.wage.value + PRICE_STEP * (job.section.size - job.takers);
+    job.wage.value = Math.min(wage, topWage(job, job.takers));
+  }
+  for (const { first, second, fine } of meetings) {
+    fine.value = first.chosen && second.chosen ? fine.value + PRICE_STEP : fine.value * FINE_FADING;
+  }
+}
+
+/**
+ * Goes on from where `market` left off, then replaces the table with what fits of the rows.
+ * When it is done `fairly`, those below their share are paid a bonus.
+ */
+export function* negotiate(board: Board, market: Market, fairly: boolean): Work {
+  for (let round = 0; round < ROUNDS; round++) {
+    for (const bidder of shuffled(market.bidders, board.random)) {
+      chooseAgain(board, bidder, fairly);
+      yield;
+    }
+    movePrices(market);
+  }
+  for (const musician of board.musicians) {
+    for (const section of rowOf(musician)) leave(board, musician, section);
+  }
+  for (const { musician, openings } of shuffled(market.bidders, board.random)) {
+    for (const { chosen } of openings) if (chosen) tryToEnter(board, musician, chosen.section);
+    yield;
+  }
+}
