@@ -4,9 +4,9 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { phoneDevice } from '../../src/device/phone-device';
-import { writeTableFile } from '../../src/formats/files/write-file';
 import { AppProvider } from '../../src/state/app-context';
 import { aTable } from '../support/builders';
+import { aTableFile } from '../support/files';
 import { onPlatform, openUrl, putFile, shareToApp } from '../support/native-side';
 import { press, wait } from '../support/person';
 
@@ -14,8 +14,7 @@ const FILE_URI = 'file:///private/var/mobile/Documents/Inbox/%E5%A4%8F%20100%25.
 const CONTENT_URI =
   'content://com.android.externalstorage.documents/document/primary%3ADownload%2Fa';
 
-const TABLE = aTable([{ drum: ['Aoi'] }], { title: 'Night parade' });
-const TABLE_FILE = writeTableFile(TABLE, 'families', new Date()).text;
+const TABLE_FILE = aTableFile(aTable([{ drum: ['Aoi'] }], { title: 'Night parade' }));
 
 async function start() {
   jest.useFakeTimers();
