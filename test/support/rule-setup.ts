@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Member } from '../../src/domain/member';
 import type { RotationTable } from '../../src/domain/table';
 import { launchApp, savedData } from './launch-app';
