@@ -1,6 +1,7 @@
 // Prints what importing a file would bring in, or why it would be refused.
 import { readFile, stat } from 'node:fs/promises';
 import * as z from 'zod/mini';
+import { finish } from '../src/assigner/plan';
 import { receivedTable } from '../src/domain/merge';
 import { defaultSettings } from '../src/domain/settings';
 import { SCHEMA_VERSION, type AppFile, type Refusal } from '../src/formats/files/app-file';
@@ -20,7 +21,7 @@ async function inspect(path: string | undefined): Promise<object> {
   if (size > MAX_FILE_BYTES) throw refusalError({ cause: 'tooLarge', limit: 'fileMegabytes' });
 
   const bytes = new Uint8Array(await readFile(path));
-  const result = readAppFile(bytes, defaultSettings(null));
+  const result = finish(readAppFile(bytes, defaultSettings(null)));
   if (result.ok) return reportOn(result.file);
   if (result.refusal.cause === 'damaged') throw refusalError(result.refusal, result.refusal.detail);
   if (result.refusal.cause !== 'foreign') throw refusalError(result.refusal);

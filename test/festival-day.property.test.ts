@@ -9,7 +9,7 @@ import { awayIds, placementsOf } from '../src/domain/line-up';
 import { ROLES } from '../src/domain/roles';
 import type { RotationTable } from '../src/domain/table';
 import { violationsOf } from '../src/domain/violations';
-import { isSoundTable } from '../src/formats/files/table-schema';
+import { tableSchema } from '../src/formats/files/table-schema';
 import { aMember, aTable } from './support/builders';
 
 const NAMES = ['Aoi', 'Ben', 'Chie', 'Dai', 'Emi', 'Fumi', 'Gen', 'Hana'];
@@ -104,7 +104,7 @@ const placementsIn = ({ turns }: RotationTable) =>
   );
 
 test('a re-planned table can always be saved and shared', () => {
-  forEveryReplan(({ after }) => expect(isSoundTable(after)).toBe(true));
+  forEveryReplan(({ after }) => expect(tableSchema.safeParse(after).success).toBe(true));
 });
 
 test('earlier turns never change', () => {

@@ -1,5 +1,5 @@
 import { ref } from 'valtio';
-import type { IncomingFile } from '../device/device';
+import type { Device, IncomingFile } from '../device/device';
 import { merge, NO_DATA, receivedTable, type GroupData } from '../domain/merge';
 import { defaultSettings } from '../domain/settings';
 import type { RotationTable } from '../domain/table';
@@ -7,6 +7,7 @@ import { refuse, type Transfer } from '../formats/files/app-file';
 import { readAppFile, type ReadResult } from '../formats/files/read-file';
 import { MAX_FILE_BYTES } from '../formats/files/sizes';
 import { forgetStale } from './forget-stale';
+import { runInSlices, type Slicing } from './run-in-slices';
 import type { SavingApp } from './storage/persistence';
 import type { App } from './store';
 import { findTable } from './table-actions';
@@ -14,23 +15,35 @@ import { findTable } from './table-actions';
 /** When `saved` is false, the import is in memory only, and the banner offers Retry. */
 export type ImportedTransfer = { saved: boolean; markedNames: readonly string[] };
 
-/** Reads a file into `store.openedFile`. It changes no data. */
-export async function openFile(app: App, file: IncomingFile): Promise<void> {
-  const { store, device } = app;
+/** Reads a file into `store.openedFile`, until another is opened or it is closed. It changes no data. */
+export async function openFile({ store, device }: App, file: IncomingFile): Promise<void> {
   const id = device.newId();
   store.openedFile = ref({ id, result: null });
-  const result = await readIncomingFile(app, file);
-  // A slow file must not take the place of one that was opened after it.
-  if (store.openedFile.id === id) store.openedFile = ref({ id, result });
+  const isCancelled = () => store.openedFile?.id !== id;
+  const result = await readIncomingFile(device, file, {
+    now: device.now,
+    isCancelled,
+    onProgress: (progress) => (store.openedFile = ref({ id, result: null, progress })),
+  });
+  if (!isCancelled()) store.openedFile = ref({ id, result });
 }
 
-async function readIncomingFile({ device }: App, file: IncomingFile): Promise<ReadResult> {
+/** Stops the reading, and lets go of what was read, which can be as large as all of the data. */
+export function closeFile({ store }: App): void {
+  store.openedFile = null;
+}
+
+async function readIncomingFile(
+  device: Device,
+  file: IncomingFile,
+  slicing: Slicing,
+): Promise<ReadResult | null> {
   if ((file.size ?? 0) > MAX_FILE_BYTES) {
     return refuse({ cause: 'tooLarge', limit: 'fileMegabytes' });
   }
   const bytes = await file.read().catch(() => null);
   if (!bytes) return refuse({ cause: 'unreachable' });
-  return readAppFile(bytes, defaultSettings(device.language()));
+  return runInSlices(readAppFile(bytes, defaultSettings(device.language())), slicing);
 }
 
 /**

@@ -2,14 +2,14 @@ import { runInSlices } from './run-in-slices';
 
 /** Work of `count` steps, on a clock that each step moves on by 5 ms. */
 function start(count: number) {
-  const run = { stepsTaken: 0, progress: [] as number[], controller: new AbortController() };
+  const run = { stepsTaken: 0, progress: [] as number[], cancelled: false };
   function* steps() {
     while (run.stepsTaken < count) yield ++run.stepsTaken / count;
     return 'finished';
   }
   const result = runInSlices(steps(), {
     now: () => new Date(run.stepsTaken * 5),
-    signal: run.controller.signal,
+    isCancelled: () => run.cancelled,
     onProgress: (fraction) => run.progress.push(fraction),
   });
   return { run, result };
@@ -37,9 +37,15 @@ test('slow work reports progress once it has lasted 100 ms', async () => {
   expect(run.progress).toEqual([21 / 30, 24 / 30, 27 / 30, 1]);
 });
 
-test('aborted work takes no further step and gives null', async () => {
+test('very slow work reports no percent twice', async () => {
+  const { run, result } = start(600);
+  await result;
+  expect(run.progress).toEqual([...new Set(run.progress)]);
+});
+
+test('cancelled work takes no further step and gives null', async () => {
   const { run, result } = start(40);
-  run.controller.abort();
+  run.cancelled = true;
   expect(await result).toBeNull();
   expect(run.stepsTaken).toBe(3);
 });

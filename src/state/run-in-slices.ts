@@ -7,31 +7,36 @@ const SLICE_MS = 12;
 /** Work that ends sooner than this would only make its progress flash. */
 const NOTICEABLE_MS = 100;
 
-type Options = {
+export type Slicing = {
   now(): Date;
-  signal: AbortSignal;
-  /** Called after each slice, once the work has lasted long enough to notice. */
+  isCancelled(): boolean;
+  /** Called once the work has lasted long enough to notice, and then at most once a percent. */
   onProgress(fraction: number): void;
 };
 
 /**
- * Runs `steps` to the end without freezing the screen. Null when it is aborted. The clock decides
+ * Runs `steps` to the end without freezing the screen. Null when it is cancelled. The clock decides
  * only where the pauses fall, so the result is the same on a slow phone as on a quick one.
  */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
-  { now, signal, onProgress }: Options,
+  { now, isCancelled, onProgress }: Slicing,
 ): Promise<Result | null> {
   const start = now().getTime();
   const elapsed = () => now().getTime() - start;
+  let reported: number | undefined;
 
-  while (!signal.aborted) {
+  while (!isCancelled()) {
     const sliceEnd = elapsed() + SLICE_MS;
     let step = steps.next();
     while (!step.done && elapsed() < sliceEnd) step = steps.next();
     if (step.done) return step.value;
 
-    if (elapsed() >= NOTICEABLE_MS) onProgress(step.value);
+    const percent = Math.floor(step.value * 100);
+    if (elapsed() >= NOTICEABLE_MS && percent !== reported) {
+      reported = percent;
+      onProgress(percent / 100);
+    }
     await new Promise((resume) => setTimeout(resume, 0));
   }
   return null;

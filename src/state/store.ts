@@ -15,8 +15,14 @@ export type History = Readonly<{
   future: readonly RotationTable[];
 }>;
 
-/** The file that the Import sheet shows. `result` is null while it is being read. */
-export type OpenedFile = Readonly<{ id: string; result: ReadResult | null }>;
+/** The file that the Import sheet shows. */
+export type OpenedFile = Readonly<{
+  id: string;
+  /** Null while the file is being read. */
+  result: ReadResult | null;
+  /** From 0 to 1, once reading has lasted long enough to notice. */
+  progress?: number;
+}>;
 
 /**
  * Each field holds an immutable value and is replaced whole. Wrap new values in `ref`, or valtio

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { finish } from '../../src/assigner/plan';
 import { defaultSettings, THEMES } from '../../src/domain/settings';
 import { writeTableFile, writeTransferFile } from '../../src/formats/files/write-file';
 import { importTable, mergeTransfer, replaceWithTransfer } from '../../src/state/import-actions';
@@ -91,7 +92,7 @@ const ACTIONS = {
     }
   },
   exportAll({ app, model, backups }) {
-    const { text } = writeTransferFile(app.store, app.device.now());
+    const { text } = finish(writeTransferFile(app.store, app.device.now()));
     backups.push({ text, holds: structuredClone(model) });
   },
   async merge({ app, model, backups }, choice) {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { finish } from '../../src/assigner/plan';
 import { statisticsOf } from '../../src/domain/statistics';
 import { defaultSettings } from '../../src/domain/settings';
 import type { RotationTable } from '../../src/domain/table';
@@ -51,7 +52,7 @@ function withChanges(text: string, changes): string {
 }
 
 function expectRefusedOrUsable(bytes: Uint8Array) {
-  const { file, refusal } = readAppFile(bytes, defaultSettings('en'));
+  const { file, refusal } = finish(readAppFile(bytes, defaultSettings('en')));
   if (refusal) expect(describeRefusal(refusal, STRINGS.en)).toMatch(/^It is/);
   else (file.tables ?? [file.table]).forEach(expectUsable);
 }
@@ -93,7 +94,7 @@ test('a file that is cut short anywhere is damaged', () => {
     fc.property(aGoodFile, fc.nat(), (text, at) => {
       const bytes = bytesOf(text.trim());
       const cut = bytes.subarray(0, 1 + (at % (bytes.length - 1)));
-      expect(readAppFile(cut, defaultSettings('en')).refusal.cause).toBe('damaged');
+      expect(finish(readAppFile(cut, defaultSettings('en'))).refusal.cause).toBe('damaged');
     }),
     RUNS,
   );

@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
+import { finish } from '../../src/assigner/plan';
 import { writeTableFile, writeTransferFile } from '../../src/formats/files/write-file';
 import { readText, version1 } from '../support/files';
 import { storedData } from '../support/stored-data';
@@ -15,7 +16,7 @@ test('a table file of version 1 opens with every field', () => {
 test('a transfer file of version 1 opens with every field', () => {
   const original = JSON.parse(version1('all.hayashidata'));
   const { file } = readText(version1('all.hayashidata'));
-  const { text } = writeTransferFile(file, new Date(original.exportedAt));
+  const { text } = finish(writeTransferFile(file, new Date(original.exportedAt)));
   expect(JSON.parse(text)).toEqual(original);
 });
 

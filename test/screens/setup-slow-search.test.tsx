@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { someMembers } from '../support/builders';
 import { savedData } from '../support/launch-app';
-import { wait } from '../support/person';
+import { tap, wait } from '../support/person';
 import { generate, slowDown, startTable } from '../support/rule-setup';
-
-/** Unlike `press`, this lets no time pass, so the search stays at its first pause. */
-const tap = (name: string) => act(async () => fireEvent.press(screen.getByLabelText(name)));
 
 async function startSlowSearch() {
   const phone = await startTable(someMembers(30));

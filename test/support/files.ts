@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { finish } from '../../src/assigner/plan';
 import { defaultSettings } from '../../src/domain/settings';
 import { readAppFile } from '../../src/formats/files/read-file';
 import { bytesOf } from '../../src/formats/files/sizes';
@@ -20,7 +21,7 @@ export function aTransferFile(changes: object = {}): string {
 }
 
 export function readText(text: string) {
-  return readAppFile(bytesOf(text), defaultSettings('en'));
+  return finish(readAppFile(bytesOf(text), defaultSettings('en')));
 }
 
 export function version1(name: 'table.hayashi' | 'all.hayashidata' | 'storage.json'): string {

@@ -16,6 +16,11 @@ export async function press(name: Name) {
   await wait();
 }
 
+/** Unlike `press`, this lets no time pass, so work that runs in slices stays at its first pause. */
+export async function tap(label: Name) {
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
 /** Presses twice before the screen has had time to change. */
 export async function doublePress(name: Name) {
   const control = await screen.findByRole(PRESSABLE_ROLE, { name });

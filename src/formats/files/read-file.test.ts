@@ -1,13 +1,14 @@
 import { aMember, aTable, someMembers } from '../../../test/support/builders';
 import { aTableFile, aTransferFile, readText } from '../../../test/support/files';
+import { finish } from '../../assigner/plan';
 import { defaultSettings } from '../../domain/settings';
-import { readAppFile } from './read-file';
+import { BYTES_PER_STEP, readAppFile } from './read-file';
 import { bytesOf, MAX_FILE_BYTES } from './sizes';
 
 const table = aTable([{ drum: ['葵'] }, { drum: ['Ben'] }]);
 const text = aTableFile(table);
 
-const readBytes = (bytes: Uint8Array) => readAppFile(bytes, defaultSettings('en'));
+const readBytes = (bytes: Uint8Array) => finish(readAppFile(bytes, defaultSettings('en')));
 
 const reverseKeys = (_key: string, value: object) =>
   value?.constructor?.name === 'Object'
@@ -57,6 +58,20 @@ test('a broken character is refused, not shown as a wrong name', () => {
   expect(readBytes(bytes).refusal.cause).toBe('damaged');
 });
 
+test('characters that lie across two steps of reading stay whole', () => {
+  const title = '祭'.repeat(BYTES_PER_STEP);
+  expect(readText(aTableFile({ ...table, title })).file.table.title).toBe(title);
+});
+
+test('a file that ends in half a character is damaged', () => {
+  expect(readBytes(bytesOf(`${text}祭`).slice(0, -1)).refusal.cause).toBe('damaged');
+});
+
+test('one damaged table among sound ones has a transfer refused', () => {
+  const file = aTransferFile({ tables: [table, { ...table, id: 'second', title: '' }] });
+  expect(readText(file).refusal).toEqual({ cause: 'damaged', detail: 'tables.1.title: required' });
+});
+
 test('damage is located for developers', () => {
   const file = aTransferFile({ members: [aMember('Aoi'), aMember('Ben', { grade: 'E9' })] });
   expect(readText(file).refusal.detail).toMatch(/^members\.1\.grade: /);
@@ -71,6 +86,7 @@ test.each([
   ['members', () => aTableFile(aTable([{ drum: ['M01'] }], { members: someMembers(501) }))],
   ['tables', () => aTransferFile({ tables: new Array(301).fill(table) })],
   ['valueMegabytes', () => aTransferFile({ members: [aMember('A', { note: '祭'.repeat(7e5) })] })],
+  ['valueMegabytes', () => aTransferFile({ tables: [{ ...table, title: '祭'.repeat(7e5) }] })],
 ])('a file that is too large names the limit on %s', (limit, makeFile) => {
   expect(readText(makeFile()).refusal).toEqual({ cause: 'tooLarge', limit });
 });

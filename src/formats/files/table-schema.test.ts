@@ -1,5 +1,5 @@
 import { aMember, aTable } from '../../../test/support/builders';
-import { isSoundTable, tableSchema } from './table-schema';
+import { tableSchema } from './table-schema';
 
 const LINE_UPS = [{ drum: ['Aoi'] }, { drum: ['Ben'] }];
 const table = aTable(LINE_UPS);
@@ -43,7 +43,7 @@ test.each([
   ['someone twice in a turn', aTable([{ drum: ['Aoi'], bell: ['Aoi'] }])],
   ['33 slots in a turn', aTable([{ drum: ['Aoi'] }, { drum: new Array(33).fill(null) }])],
 ])('a table with %s is refused', (_what, unsound) => {
-  expect(isSoundTable(unsound)).toBe(false);
+  expect(tableSchema.safeParse(unsound).success).toBe(false);
 });
 
 test('resting and hasViolations are not taken from the file', () => {

@@ -77,10 +77,6 @@ export const tableSchema: z.ZodMiniType<RotationTable> = z.pipe(
   z.transform((checked) => toOwnConventions(checked)),
 );
 
-export function isSoundTable(table: RotationTable): boolean {
-  return tableSchema.safeParse(table).success;
-}
-
 function playersIn({ slots }: Turn): string[] {
   return slots.map(({ memberId }) => memberId).filter((memberId) => memberId !== null);
 }

@@ -11,6 +11,7 @@ export const data = {
     "Your data isn't in the phone's cloud backup. This file is your backup, so keep it somewhere safe.",
   exportAllPrivate: 'The file holds member notes and forbidden pairs. Never send it to families.',
   transferFileName: (day: string) => `Hayashi Rota all data ${day}`,
+  exporting: 'Making the file…',
   exportLacks: 'The file will be incomplete',
   exportLacksDetail: (what: string) => `It lacks what couldn't be loaded: ${what}.`,
   exportAnyway: 'Export anyway',

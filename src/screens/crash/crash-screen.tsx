@@ -4,12 +4,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
+import { WorkProgress } from '../../ui/work-progress';
 import { useExportAll } from '../settings/use-export-all';
 
 /** Takes the place of a screen that threw. The store and the other screens carry on. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { common, data } = useStrings();
-  const exportAll = useExportAll();
+  const { exportAll, work } = useExportAll();
   // A tab has nothing beneath it, and the tab bar is the way out.
   const canGoBack = useNavigation().getState()?.type === 'stack';
   useAnnouncement(data.crash.title);
@@ -19,6 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
       title={common.appName}
       footer={
         <>
+          <WorkProgress label={data.exporting} work={work} />
           <Button icon="exportData" label={data.exportAll} onPress={exportAll} />
           {canGoBack ? (
             <Button kind="main" label={common.backToTables} onPress={() => router.dismissTo('/')} />

@@ -1,7 +1,11 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useStore } from '../../state/app-context';
+import { useApp, useStore } from '../../state/app-context';
+import { closeFile } from '../../state/import-actions';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { ProgressBar } from '../../ui/progress-bar';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { ImportFrame } from './import-frame';
@@ -11,23 +15,30 @@ import { TransferImport } from './transfer-import';
 import { useOpenFile } from './use-open-file';
 
 export function ImportScreen() {
+  const app = useApp();
   const { openedFile } = useStore();
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('beforeRemove', () => closeFile(app)), [navigation, app]);
   if (!openedFile) return <NoFile />;
 
-  const { id, result } = openedFile;
-  if (!result) return <Reading />;
+  const { id, result, progress } = openedFile;
+  if (!result) return <Reading progress={progress} />;
   if (!result.ok) return <RefusedFile refusal={result.refusal} />;
   if (result.file.kind === 'table') return <TableImport key={id} table={result.file.table} />;
   return <TransferImport key={id} transfer={result.file} />;
 }
 
-function Reading() {
+function Reading({ progress }: { progress: number | undefined }) {
   const { files } = useStrings();
   const { colors } = useTheme();
   return (
     <ImportFrame>
       <EmptyState title={files.reading}>
-        <ActivityIndicator size="large" color={colors.accent} />
+        {progress === undefined ? (
+          <ActivityIndicator size="large" color={colors.accent} />
+        ) : (
+          <ProgressBar label={files.reading} fraction={progress} />
+        )}
       </EmptyState>
     </ImportFrame>
   );

@@ -11,16 +11,21 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
+import { WorkProgress } from '../../ui/work-progress';
 import { useOpenFile } from '../import/use-open-file';
 import { useExportAll } from './use-export-all';
 
 export function SettingsScreen() {
   const { common, data } = useStrings();
+  const { exportAll, work } = useExportAll();
   return (
-    <Screen title={common.tabs.settings}>
+    <Screen
+      title={common.tabs.settings}
+      footer={work.progress !== null && <WorkProgress label={data.exporting} work={work} />}
+    >
       <Column gap="xl">
         <Appearance />
-        <Files />
+        <Files onExportAll={exportAll} />
         <Section title={data.privacy}>
           <Row gap="m">
             <Icon name="privacy" color="accent" />
@@ -63,9 +68,8 @@ function Appearance() {
 }
 
 /** Both ways in take either kind of file: nobody has to know which one they were sent. */
-function Files() {
+function Files({ onExportAll }: { onExportAll(): Promise<void> }) {
   const { data, files } = useStrings();
-  const exportAll = useExportAll();
   const openFile = useOpenFile();
   return (
     <>
@@ -74,7 +78,7 @@ function Files() {
           icon="exportData"
           title={data.exportAll}
           detail={data.exportAllDetail}
-          onPress={exportAll}
+          onPress={onExportAll}
         />
         <Divider />
         <ListRow

@@ -1,4 +1,4 @@
-import { bytesOf } from '../../formats/files/sizes';
+import { exceedsBytes } from '../../formats/files/sizes';
 import type { Disk } from './disk';
 import { nameOf, type Entry } from './entries';
 import { entryToJson } from './entry-json';
@@ -72,8 +72,7 @@ async function saveEntry(disk: Disk, entry: Entry, keys: readonly string[]): Pro
 
 async function write({ storage }: Disk, key: string, entry: Entry): Promise<void> {
   const json = entryToJson(entry);
-  if (bytesOf(json).length > READABLE_BYTES)
-    throw new Error(`${key} would be too large to read back`);
+  if (exceedsBytes(json, READABLE_BYTES)) throw new Error(`${key} would be too large to read back`);
   await storage.setItem(key, json);
 }
 
