@@ -7,9 +7,13 @@ export type Work<Result = void> = Generator<void, Result>;
 const SLICE = 5_000;
 const LIMIT = 3_000_000;
 
-/** `patience` is the effort to spend in vain, since the last gain, before settling for a table. */
-export function shouldGiveUp({ effort }: Board, lastGain: number, patience: number): boolean {
-  return effort > Math.min(lastGain + patience, LIMIT);
+/** Work done without a gain. A large table runs out of effort first, and a small one of rounds. */
+export type Patience = Readonly<{ effort: number; rounds: number }>;
+
+export function shouldGiveUp(board: Board, inVain: Patience, patience: Patience): boolean {
+  return (
+    board.effort > LIMIT || inVain.effort > patience.effort || inVain.rounds >= patience.rounds
+  );
 }
 
 /** Runs `work`, yielding after each few milliseconds' worth the part of the limit used so far. */

@@ -12,7 +12,7 @@ import { shortenWaits } from './variety/shorten-waits';
 
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'unevenness'],
-  patience: 1_000_000,
+  patience: { effort: 1_000_000, rounds: 30 },
   shakesPerDrift: 1,
 };
 

@@ -15,7 +15,7 @@ export type ReplanRequest = Readonly<{ fromTurn: number; newcomerIds?: readonly 
 // Few exchanges are free of changes, so a re-plan leans on shakes.
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'owed', 'changes'],
-  patience: 300_000,
+  patience: { effort: 300_000, rounds: 10 },
   shakesPerDrift: 4,
 };
 

@@ -1,7 +1,6 @@
 import type { Board } from './board';
 import { copyOf, isBetter, type Figure } from './cost';
-import { shouldGiveUp, type Work } from './effort';
-import { openMarket, type Market } from './market/market';
+import { shouldGiveUp, type Patience, type Work } from './effort';
 import { drift } from './moves/drift';
 import { negotiate } from './moves/negotiation';
 import { repair } from './moves/repair';
@@ -12,10 +11,12 @@ import { checkpoint, undoIfWorse } from './steps';
 export type Goal = Readonly<{
   /** The search ends as soon as it has proved these to be least. */
   figures: readonly Figure[];
-  /** Failing that, the effort to spend in vain. It has no say while a fuller table may exist. */
-  patience: number;
+  /** Failing that, how long it goes on without a gain once the table is known to be fullest. */
+  patience: Patience;
   shakesPerDrift: number;
 }>;
+
+const PATIENCE_FOR_GAPS: Patience = { effort: 2_000_000, rounds: 60 };
 
 /** A walk ends after this many drifts in a row without a gain. */
 const IDLE_DRIFTS = 3;
@@ -34,12 +35,17 @@ function* walk(board: Board, goal: Goal, isDone = () => false): Work {
 }
 
 /** Walks from a quite different table, and keeps the result unless it is worse. */
-function* leap(board: Board, goal: Goal, market: Market, fairly: boolean): Work {
+function* leap(board: Board, goal: Goal, fairly: boolean): Work {
   const before = checkpoint(board);
-  yield* negotiate(board, market, fairly);
+  yield* negotiate(board, fairly);
   yield* repair(board, board.cost);
   yield* walk(board, goal);
   undoIfWorse(board, before);
+}
+
+/** Fairness hinders filling gaps, but gets every third leap in case they can't be filled. */
+function shouldLeapFairly(unproved: readonly Figure[], round: number): boolean {
+  return unproved.includes('unevenness') && (!unproved.includes('empty') || round % 6 === 5);
 }
 
 /** Betters the table on the board, and gives the goal's figures that it couldn't prove least. */
@@ -54,18 +60,17 @@ export function* search(board: Board, goal: Goal): Work<Figure[]> {
   yield* repair(board, board.cost);
   if (isDone()) return unproved;
 
-  let talks: Market | null = null;
-  let lastGain = board.effort;
+  let lastGain = { effort: board.effort, round: 0 };
   for (let round = 0; unproved.length > 0; round++) {
     const before = copyOf(board.cost);
     if (round % 2 === 0) yield* walk(board, goal, isDone);
-    else {
-      talks ??= yield* openMarket(board);
-      yield* leap(board, goal, talks, unproved[0] === 'unevenness');
-    }
-    if (isBetter(board.cost, before)) lastGain = board.effort;
+    else yield* leap(board, goal, shouldLeapFairly(unproved, round));
+    if (isBetter(board.cost, before)) lastGain = { effort: board.effort, round };
     yield* settleClaims(board, claims);
-    if (shouldGiveUp(board, lastGain, unproved.includes('empty') ? Infinity : goal.patience)) break;
+
+    const inVain = { effort: board.effort - lastGain.effort, rounds: round - lastGain.round };
+    if (shouldGiveUp(board, inVain, unproved.includes('empty') ? PATIENCE_FOR_GAPS : goal.patience))
+      break;
   }
   return unproved;
 }

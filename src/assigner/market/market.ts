@@ -2,6 +2,7 @@ import { toPlayers, type Player } from '../../domain/players';
 import { hardestPace, mayPlay } from '../../domain/rules';
 import type { Board, Musician, Section } from '../board';
 import type { Work } from '../effort';
+import { keptApartCircles } from './circles';
 
 // A market stands for the table with its ties between people cut. Each musician picks a whole row
 // alone, for the best pay, and prices do the work of the slots' limits, the pairs and fairness.
@@ -17,8 +18,12 @@ export type Price = {
 
 export type Job = { readonly section: Section; readonly wage: Price; takers: number };
 
-/** A forbidden pair in one turn. */
-export type Meeting = { readonly first: Opening; readonly second: Opening; readonly fine: Price };
+/** One turn of people who are kept apart: only one of them may take it. */
+export type Meeting = {
+  readonly openings: readonly Opening[];
+  readonly fine: Price;
+  takers: number;
+};
 
 /** One turn of one musician's row. */
 export type Opening = {
@@ -85,21 +90,14 @@ function openingsOf(board: Board, musician: Musician, fixedRow: Player, jobsIn: 
   return openings;
 }
 
-function arrangeMeetings(openingsByPlayer: Map<Player, Opening[]>): Meeting[] {
-  const meetings: Meeting[] = [];
-  for (const [player, openings] of openingsByPlayer) {
-    for (const other of player.keptApartFrom.filter(({ id }) => id > player.id)) {
-      for (const first of openings) {
-        const second = openingsByPlayer.get(other)?.[first.turn];
-        if (!second) continue;
-        const meeting = { first, second, fine: newPrice() };
-        first.meetings.push(meeting);
-        second.meetings.push(meeting);
-        meetings.push(meeting);
-      }
-    }
-  }
-  return meetings;
+/** `rows` holds the openings of each member of one circle. */
+function meetingsOf(board: Board, rows: readonly Opening[][]): Meeting[] {
+  return board.sectionsIn.map((_, turn) => {
+    const openings = rows.flatMap((row) => row[turn] ?? []);
+    const meeting = { openings, fine: newPrice(), takers: 0 };
+    for (const opening of openings) opening.meetings.push(meeting);
+    return meeting;
+  });
 }
 
 export function* openMarket(board: Board): Work<Market> {
@@ -123,5 +121,13 @@ export function* openMarket(board: Board): Work<Market> {
     board.effort += 4 * openings.length;
     yield;
   }
-  return { bidders, jobs: allJobsIn.flat(), meetings: arrangeMeetings(openingsByPlayer) };
+
+  const meetings: Meeting[] = [];
+  for (const circle of keptApartCircles(board.musicians)) {
+    const rows = circle.map((player) => openingsByPlayer.get(player) ?? []);
+    meetings.push(...meetingsOf(board, rows));
+    board.effort += 4 * turns.length;
+    yield;
+  }
+  return { bidders, jobs: allJobsIn.flat(), meetings };
 }

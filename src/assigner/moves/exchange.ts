@@ -1,12 +1,13 @@
 import { isInTurn, mayPlay } from '../../domain/rules';
-import { hasRoom, type Board, type Musician, type Section } from '../board';
+import type { Board, Musician, Section } from '../board';
 import { pick } from '../random';
 import { enter, leave, mayMove, tryToEnter } from '../steps';
-import { restFor } from './force-in';
+import { clearTurnFor, restFor } from './force-in';
 
 /** Fills the vacancy with the musician, or with someone in its turn whose role they can take. */
 function joinTurn(board: Board, musician: Musician, vacant: Section): void {
-  if (!hasRoom(vacant) || tryToEnter(board, musician, vacant)) return;
+  clearTurnFor(board, musician, vacant.turn);
+  if (tryToEnter(board, musician, vacant)) return;
   for (const section of board.sectionsIn[vacant.turn] ?? []) {
     if (!mayPlay(musician, section.turn, section.role, board.rest)) continue;
     const mover = section.players.find((player) => mayMove(board, player, section, vacant));

@@ -1,4 +1,4 @@
-import { isTooTired, restReach } from '../../domain/rules';
+import { isInTurn, isTooTired, restReach } from '../../domain/rules';
 import { hasRoom, type Board, type Musician, type Section } from '../board';
 import { pick } from '../random';
 import { changesFor, leave, tryToEnter } from '../steps';
@@ -17,16 +17,23 @@ export function restFor(board: Board, musician: Musician, { turn, role }: Sectio
   return left;
 }
 
+/** Takes the musician, and whoever they are kept apart from, out of the turn. */
+export function clearTurnFor(board: Board, musician: Musician, turn: number): void {
+  if (!isInTurn(musician, turn) && !musician.keptApartFrom.some((other) => isInTurn(other, turn)))
+    return;
+  const isInTheWay = (player: Musician) =>
+    player === musician || musician.keptApartFrom.includes(player);
+  for (const section of board.sectionsIn[turn] ?? []) {
+    for (const player of section.players.filter(isInTheWay)) leave(board, player, section);
+  }
+}
+
 /** Puts the musician in, and takes out whatever is in the way, unless that is fixed. */
 export function forceIn(board: Board, musician: Musician, section: Section): void {
   const { turn, players } = section;
   if (musician.awayIn[turn] || musician.sectionIn[turn] === section) return;
 
-  const isInTheWay = (player: Musician) =>
-    player === musician || musician.keptApartFrom.includes(player);
-  for (const other of board.sectionsIn[turn] ?? []) {
-    for (const player of other.players.filter(isInTheWay)) leave(board, player, other);
-  }
+  clearTurnFor(board, musician, turn);
   restFor(board, musician, section);
   const ousted =
     players.find((player) => changesFor(player, section) > 0) ?? pick(players, board.random);

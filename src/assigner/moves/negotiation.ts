@@ -1,7 +1,7 @@
 import { rowOf, surplusOf, type Board } from '../board';
 import type { Work } from '../effort';
 import { chooseBestRow } from '../market/best-row';
-import type { Bidder, Job, Market, Opening } from '../market/market';
+import { openMarket, type Bidder, type Job, type Market, type Opening } from '../market/market';
 import { shuffled } from '../random';
 import { changesFor, leave, tryToEnter } from '../steps';
 
@@ -13,7 +13,6 @@ const ROUNDS = 50;
 
 // Amounts of pay. Each taker of a job lowers its pay by 1 for the next.
 const TOP_WAGE = 5;
-const FIRST_FINE = 0.3;
 const BONUS_PER_TURN_BEHIND = 0.3;
 const PRICE_OF_A_CHANGE = 0.3;
 /** Keeps people who are alike from all choosing alike. */
@@ -22,7 +21,6 @@ const WHIM = 0.2;
 // How prices move in one round.
 const PRICE_STEP = 0.4;
 const BONUS_PACE = 0.1;
-const FINE_FADING = 0.99;
 
 /** The player who keeps a role from falling silent is worth twice as much. */
 function topWage({ section }: Job, players: number): number {
@@ -31,9 +29,7 @@ function topWage({ section }: Job, players: number): number {
 
 function quote(board: Board, opening: Opening, bonus: number): void {
   let extra = bonus + WHIM * (board.random() - 0.5);
-  for (const { first, second, fine } of opening.meetings) {
-    if ((first === opening ? second : first).chosen) extra -= FIRST_FINE + fine.value;
-  }
+  for (const { takers, fine } of opening.meetings) extra -= takers * fine.value;
   opening.pay = -Infinity;
   for (const job of opening.jobs) {
     const wage = job.wage.value + job.section.size - job.takers - 0.5;
@@ -46,20 +42,26 @@ function quote(board: Board, opening: Opening, bonus: number): void {
   }
 }
 
+function countTaker({ chosen, meetings }: Opening, change: number): void {
+  if (!chosen) return;
+  chosen.takers += change;
+  for (const meeting of meetings) meeting.takers += change;
+}
+
 function chooseAgain(board: Board, bidder: Bidder, fairly: boolean): void {
   const { musician, openings, bonus } = bidder;
   for (const opening of openings) {
-    if (opening.chosen) opening.chosen.takers--;
+    countTaker(opening, -1);
     if (opening.longestStint > 0) quote(board, opening, bonus.value);
   }
   chooseBestRow(bidder);
 
+  // The surplus is that of the row in the table, so that row is swapped for the one chosen.
   let turnsBehind = -surplusOf(board, musician) / board.totals.present;
-  for (const { chosen, turn } of openings) {
-    if (musician.sectionIn[turn]) turnsBehind++;
-    if (!chosen) continue;
-    chosen.takers++;
-    turnsBehind--;
+  for (const opening of openings) {
+    countTaker(opening, 1);
+    if (musician.sectionIn[opening.turn]) turnsBehind++;
+    if (opening.chosen) turnsBehind--;
   }
   if (fairly) bonus.value += BONUS_PACE * (BONUS_PER_TURN_BEHIND * turnsBehind - bonus.value);
   board.effort += 3 * openings.length;
@@ -70,16 +72,15 @@ function movePrices({ jobs, meetings }: Market): void {
     const wage = job.wage.value + PRICE_STEP * (job.section.size - job.takers);
     job.wage.value = Math.min(wage, topWage(job, job.takers));
   }
-  for (const { first, second, fine } of meetings) {
-    fine.value = first.chosen && second.chosen ? fine.value + PRICE_STEP : fine.value * FINE_FADING;
-  }
+  for (const { takers, fine } of meetings) if (takers > 1) fine.value += PRICE_STEP;
 }
 
 /**
- * Goes on from where `market` left off, then replaces the table with what fits of the rows.
+ * Replaces the table with what fits of the negotiated rows.
  * When it is done `fairly`, those below their share are paid a bonus.
  */
-export function* negotiate(board: Board, market: Market, fairly: boolean): Work {
+export function* negotiate(board: Board, fairly: boolean): Work {
+  const market = yield* openMarket(board);
   for (let round = 0; round < ROUNDS; round++) {
     for (const bidder of shuffled(market.bidders, board.random)) {
       chooseAgain(board, bidder, fairly);

@@ -37,7 +37,7 @@ export function heldJob({ musician, turn, jobs }: Opening): Job | null {
 
 /**
  * A wage or bonus lies between what one more placement would add to this table and what the last
- * one added. A pair can be fined only in a turn that one of them plays.
+ * one added. A meeting can be fined only in a turn that one of its people plays.
  */
 export function setRanges({ jobs, bidders, meetings }: Market, valuation: Valuation): void {
   for (const { section, wage } of jobs) {
@@ -46,8 +46,8 @@ export function setRanges({ jobs, bidders, meetings }: Market, valuation: Valuat
   for (const { musician, bonus } of bidders) {
     setRange(bonus, valuation.perTurn(musician, 1), valuation.perTurn(musician, 0));
   }
-  for (const { first, second, fine } of meetings) {
-    setRange(fine, 0, heldJob(first) || heldJob(second) ? Infinity : 0);
+  for (const { openings, fine } of meetings) {
+    setRange(fine, 0, openings.some(heldJob) ? Infinity : 0);
   }
 }
 
