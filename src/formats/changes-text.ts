@@ -22,7 +22,7 @@ export function changesText(
   const turns = changes.map(({ turn, handovers }) => [
     turnHeading(table, turn, t),
     ...handovers.map((handover) =>
-      t.share.labelled(t.common.roles[handover.role], handoverText(handover, names, t)),
+      t.common.labelled(t.common.roles[handover.role], handoverText(handover, names, t)),
     ),
   ]);
   return message(table, [[heading], ...turns, [words.restUnchanged]], t);

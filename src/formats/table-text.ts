@@ -12,7 +12,7 @@ export function tableText(table: RotationTable, { nameOf }: TableNames, t: Strin
       const names = slots.map(({ memberId }) =>
         memberId === null ? t.share.gap : nameOf(memberId),
       );
-      return t.share.labelled(t.common.roles[role], t.common.list(names));
+      return t.common.labelled(t.common.roles[role], t.common.list(names));
     }),
   ]);
   return message(table, turns, t);
@@ -38,6 +38,6 @@ export function turnHeading(table: RotationTable, turn: Turn, t: Strings): strin
 /** Ends with when the table was last changed, since a chat may hold several versions of it. */
 export function message(table: RotationTable, paragraphs: string[][], t: Strings): string {
   const heading = table.eventDate ? [table.title, t.common.day(table.eventDate)] : [table.title];
-  const ending = [t.share.lastChanged(t.common.moment(table.updatedAt))];
+  const ending = [t.common.lastChanged(t.common.moment(table.updatedAt))];
   return [heading, ...paragraphs, ending].map((lines) => lines.join('\n')).join('\n\n');
 }

@@ -124,7 +124,7 @@ describe("a turn's place", () => {
   it('is refused when it is too long', async () => {
     await edit(table, 'Add a place');
     await type(FIELD, 'あ'.repeat(21));
-    expect(screen.getByText('Shorten it to 20 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Use 20 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 

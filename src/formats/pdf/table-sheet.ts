@@ -54,6 +54,6 @@ export function tableSheet(
 function dateline({ eventDate, updatedAt }: RotationTable, t: Strings): Markup {
   return markup`<div class="dateline">
     ${eventDate && t.common.day(eventDate)}
-    <small>${t.share.lastChanged(t.common.moment(updatedAt))}</small>
+    <small>${t.common.lastChanged(t.common.moment(updatedAt))}</small>
   </div>`;
 }

@@ -5,7 +5,6 @@ export const files = {
   reading: 'Reading the file…',
   chooseFile: 'Choose a file to import',
   imported: 'The file is imported',
-  lastChanged: (moment: string) => `Last changed ${moment}`,
 
   cannotRead: "This file can't be read",
   nothingChanged: 'Nothing on this phone has changed.',

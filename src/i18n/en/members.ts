@@ -21,7 +21,6 @@ export const members = {
 
     noName: 'Enter a name',
     nameTaken: 'Someone already has this name. Add something to tell them apart.',
-    tooLong: (max: number) => `Use ${max} characters or fewer`,
     noGrade: 'Choose a grade',
     noRoles: 'Choose at least one role',
     check: (fields: string) => `Not saved yet. Check: ${fields}`,

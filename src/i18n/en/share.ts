@@ -39,8 +39,6 @@ export const share = {
   gap: '(empty)',
   findYourName: 'Find your name',
   noTurns: 'No turns',
-  lastChanged: (moment: string) => `Last changed ${moment}`,
   turnsOf: (name: string) => `Turns for ${name}`,
   turnWithRole: (turn: string, role: string) => `${turn} (${role})`,
-  labelled: (label: string, value: string) => `${label}: ${value}`,
 };

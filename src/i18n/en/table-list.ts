@@ -2,7 +2,6 @@ import type { ListSort } from '../../domain/settings';
 
 export const tableList = {
   newTable: 'New table',
-  openFile: 'Open a file',
   empty: 'No tables yet',
   emptyWithMembers: 'Make your first table, or open one that was sent to you.',
   emptyWithoutMembers: 'Add your members, then make a table. Or open one that was sent to you.',

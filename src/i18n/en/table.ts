@@ -1,4 +1,4 @@
-import { common, counted } from './common';
+import { common } from './common';
 import { turnList } from './generation';
 
 export const table = {
@@ -47,7 +47,6 @@ export const table = {
     hint: 'Choose a slot in another turn. The two change places.',
     nobody: 'There is no slot to swap with',
     back: 'Back to members',
-    objection: (name: string, rule: string) => `${name}: ${rule}`,
   },
 
   label: {
@@ -57,7 +56,6 @@ export const table = {
     field: 'Place or short note',
     example: 'e.g. Shrine gate',
     hint: 'It shows wherever this turn does, on the PDF too.',
-    tooLong: (limit: number) => `Shorten it to ${counted(limit, 'character')}`,
   },
 
   warning: {

@@ -7,7 +7,6 @@ export const files: typeof en = {
   reading: 'ファイルを読み込んでいます…',
   chooseFile: '取り込むファイルを選んでください',
   imported: '取り込みました',
-  lastChanged: (moment) => `最終更新 ${moment}`,
 
   cannotRead: 'このファイルは読み込めません',
   nothingChanged: 'この端末のデータは変更されていません。',

@@ -20,7 +20,6 @@ export const members: typeof en = {
 
     noName: '名前を入力してください',
     nameTaken: '同じ名前のメンバーがいます。区別できる名前にしてください。',
-    tooLong: (max) => `${max}文字以内で入力してください`,
     noGrade: '学年を選んでください',
     noRoles: '担当を1つ以上選んでください',
     check: (fields) => `${fields}を確認してください`,

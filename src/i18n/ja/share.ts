@@ -40,8 +40,6 @@ export const share: typeof en = {
   gap: '（空き）',
   findYourName: '名前から探す',
   noTurns: '出番なし',
-  lastChanged: (moment) => `最終更新 ${moment}`,
   turnsOf: (name) => `${name}さんの出番`,
   turnWithRole: (turn, role) => `${turn}（${role}）`,
-  labelled: (label, value) => `${label}：${value}`,
 };

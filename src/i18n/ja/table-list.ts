@@ -2,7 +2,6 @@ import type { tableList as en } from '../en/table-list';
 
 export const tableList: typeof en = {
   newTable: '当番表を作る',
-  openFile: 'ファイルを開く',
   empty: '当番表はまだありません',
   emptyWithMembers: '最初の当番表を作りましょう。受け取ったファイルも開けます。',
   emptyWithoutMembers: 'メンバーを登録して、当番表を作りましょう。受け取ったファイルも開けます。',

@@ -47,7 +47,6 @@ export const table: typeof en = {
     hint: '別の番の枠を選ぶと、メンバーが入れ替わります。',
     nobody: '交換できる枠がありません',
     back: 'メンバーの選択に戻る',
-    objection: (name, rule) => `${name}：${rule}`,
   },
 
   label: {
@@ -57,7 +56,6 @@ export const table: typeof en = {
     field: '場所・ひとこと',
     example: '例：神社前',
     hint: '番といっしょに表示され、PDFにも載ります。',
-    tooLong: (limit) => `${limit}文字以内で入力してください`,
   },
 
   warning: {

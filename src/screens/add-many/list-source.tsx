@@ -5,13 +5,13 @@ import { useApp } from '../../state/app-context';
 import { pickRoster } from '../../state/roster-actions';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { waitOutDoubleTap } from '../../ui/double-tap';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useStrings } from '../../ui/use-strings';
-import { waitOutDoubleTap } from './double-tap';
 
 type Props = { text: string; onChangeText(text: string): void; onRead(roster: Roster): void };
 

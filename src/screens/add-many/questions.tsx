@@ -4,13 +4,13 @@ import type { Question } from '../../domain/roster/questions';
 import { describeQuestion } from '../../i18n/roster-question';
 import type { Strings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
+import { waitOutDoubleTap } from '../../ui/double-tap';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SIZE } from '../../ui/theme';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
-import { waitOutDoubleTap } from './double-tap';
 import { roleList } from './step-words';
 import type { ChangeEntries } from './use-draft';
 

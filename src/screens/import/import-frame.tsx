@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from './use-leave-sheet';
+import { useLeaveSheet } from '../navigation/use-leave-sheet';
 
 type Props = {
   /** The buttons above Cancel. */

@@ -11,10 +11,10 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
+import { useLeaveSheet } from '../navigation/use-leave-sheet';
 import { FileSummary } from './file-summary';
 import { ImportFrame } from './import-frame';
 import { TwoCopies } from './two-copies';
-import { useLeaveSheet } from './use-leave-sheet';
 
 export function TableImport({ table }: { table: RotationTable }) {
   const app = useApp();

@@ -75,7 +75,7 @@ function TransferSummary({ transfer }: { transfer: Transfer }) {
       icon="file"
       kind={t.files.transfer.kind}
       title={describeContents(transfer, t)}
-      details={latest ? [t.files.lastChanged(t.common.moment(latest.updatedAt))] : []}
+      details={latest ? [t.common.lastChanged(t.common.moment(latest.updatedAt))] : []}
     />
   );
 }

@@ -31,7 +31,7 @@ function Copy({ where, table, newer }: { where: string; table: RotationTable; ne
         {newer && <Badge tone="accent" text={files.table.newer} />}
       </Row>
       <Text variant="detail" color="muted">
-        {files.lastChanged(common.moment(table.updatedAt))}
+        {common.lastChanged(common.moment(table.updatedAt))}
       </Text>
     </Column>
   );

@@ -7,7 +7,7 @@ import { useApp } from '../../state/app-context';
 import { mergeTransfer, replaceWithTransfer } from '../../state/import-actions';
 import { useDialogs } from '../../ui/use-dialogs';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from './use-leave-sheet';
+import { useLeaveSheet } from '../navigation/use-leave-sheet';
 
 const METHODS = {
   merge: { question: mergeQuestion, carryOut: mergeTransfer },

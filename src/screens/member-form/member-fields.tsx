@@ -14,7 +14,8 @@ const FIELDS = ['name', 'reading', 'grade', 'roles', 'note'] as const;
 type Props = { form: MemberFormApi; focusesName?: boolean };
 
 export function MemberFields({ form, focusesName }: Props) {
-  const { labels, ...words } = useStrings().members.form;
+  const { common, members } = useStrings();
+  const { labels, ...words } = members.form;
   return (
     <>
       <NameFields form={form} focusesName={focusesName} />
@@ -39,7 +40,7 @@ export function MemberFields({ form, focusesName }: Props) {
             label={labels.note}
             placeholder={words.optional}
             hint={words.noteHint}
-            error={state.meta.isValid ? undefined : words.tooLong(MAX_LENGTH.note)}
+            error={state.meta.isValid ? undefined : common.tooLong(MAX_LENGTH.note)}
             defaultValue={state.value}
             onChangeText={handleChange}
           />
@@ -50,11 +51,12 @@ export function MemberFields({ form, focusesName }: Props) {
 }
 
 function NameFields({ form, focusesName }: Props) {
-  const { labels, ...words } = useStrings().members.form;
+  const { common, members } = useStrings();
+  const { labels, ...words } = members.form;
   const readingInput = useRef<TextInput>(null);
   const nameErrors: Record<string, string> = {
     required: words.noName,
-    tooLong: words.tooLong(MAX_LENGTH.name),
+    tooLong: common.tooLong(MAX_LENGTH.name),
     taken: words.nameTaken,
   };
   return (
@@ -80,7 +82,7 @@ function NameFields({ form, focusesName }: Props) {
             ref={readingInput}
             label={labels.reading}
             placeholder={words.readingPlaceholder}
-            error={state.meta.isValid ? undefined : words.tooLong(MAX_LENGTH.reading)}
+            error={state.meta.isValid ? undefined : common.tooLong(MAX_LENGTH.reading)}
             defaultValue={state.value}
             onChangeText={handleChange}
             autoCapitalize="none"

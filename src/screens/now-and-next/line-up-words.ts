@@ -16,7 +16,7 @@ export function spokenLineUp(
     const names = slots.map(({ memberId }) =>
       memberId === null ? t.common.emptySlot : nameOf(memberId),
     );
-    return t.share.labelled(t.common.roles[role], t.common.list(names));
+    return t.common.labelled(t.common.roles[role], t.common.list(names));
   });
   return [heading, ...roles].join('. ');
 }

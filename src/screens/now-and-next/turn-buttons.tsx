@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { waitOutDoubleTap } from '../../ui/double-tap';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -7,9 +8,6 @@ import { Touchable } from '../../ui/touchable';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
-
-/** A second tap within this time is a slip of the thumb, and would skip a turn. */
-const DOUBLE_TAP_MS = 500;
 
 type Props = { label: string; onForward(): void; canGoBack: boolean; onBack(): void };
 
@@ -21,7 +19,8 @@ export function TurnButtons({ label, onForward, canGoBack, onBack }: Props) {
 
   function goForwardThenPause() {
     onForward();
-    return new Promise((resume) => setTimeout(resume, DOUBLE_TAP_MS));
+    // A slip of the thumb would skip a turn.
+    return waitOutDoubleTap();
   }
 
   return (

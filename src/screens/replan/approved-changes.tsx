@@ -4,7 +4,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from '../import/use-leave-sheet';
+import { useLeaveSheet } from '../navigation/use-leave-sheet';
 import { ChangeList } from './change-list';
 import type { Proposal } from './use-proposal';
 import { useShareChanges } from './use-share-changes';

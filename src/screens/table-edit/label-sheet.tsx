@@ -38,7 +38,7 @@ export function LabelSheet({ table, turn, edit, onClose }: Props) {
         label={words.label.field}
         placeholder={words.label.example}
         hint={words.label.hint}
-        error={fits ? undefined : words.label.tooLong(MAX_LENGTH.turnLabel)}
+        error={fits ? undefined : common.tooLong(MAX_LENGTH.turnLabel)}
         defaultValue={text}
         onChangeText={setText}
         returnKeyType="done"

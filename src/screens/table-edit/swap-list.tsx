@@ -64,7 +64,7 @@ const PartnerRow = memo(function PartnerRow({ table, partner, nameOf, onPick }: 
   const turn = table.turns[at.turn];
   const name = memberId === null ? common.emptySlot : nameOf(memberId);
   const reasons = objections.map((objection) =>
-    words.swap.objection(nameOf(objection.memberId), common.rules[objection.rule]),
+    common.labelled(nameOf(objection.memberId), common.rules[objection.rule]),
   );
   const details = [common.turn(at.turn), turn && timeAndPlace(table, turn), pinned && words.pinned];
 

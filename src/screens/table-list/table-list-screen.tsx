@@ -15,7 +15,7 @@ import { TableCard } from './table-card';
 import { TableFilters } from './table-filters';
 
 export function TableListScreen() {
-  const { common, tableList: words } = useStrings();
+  const { common, files, tableList: words } = useStrings();
   const { tables, members } = useStore();
   const openFile = useOpenFile();
   const isEmpty = tables.length === 0;
@@ -25,7 +25,7 @@ export function TableListScreen() {
       title={common.tabs.tables}
       scrolls={isEmpty}
       headerRight={
-        !isEmpty && <IconButton icon="openFile" label={words.openFile} onPress={openFile} />
+        !isEmpty && <IconButton icon="openFile" label={files.openFile} onPress={openFile} />
       }
       footer={
         <Button
@@ -41,7 +41,7 @@ export function TableListScreen() {
           title={words.empty}
           message={members.length > 0 ? words.emptyWithMembers : words.emptyWithoutMembers}
         >
-          <Button icon="openFile" label={words.openFile} onPress={openFile} />
+          <Button icon="openFile" label={files.openFile} onPress={openFile} />
         </EmptyState>
       ) : (
         <Tables />
