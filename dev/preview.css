@@ -23,7 +23,7 @@ dialog :is(button, input) {
   font: inherit;
 }
 
-/* A phone draws no ring round the field that has the keyboard. */
-#root :is(input, textarea) {
+/* The app marks the field that has the keyboard itself. */
+:is(input, textarea):not(dialog *) {
   outline: none;
 }

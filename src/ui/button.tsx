@@ -4,6 +4,7 @@ import type { IconName } from './icons';
 import { Text } from './text';
 import { RADIUS, SIZE, SPACE, type Colors } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useOneAtATime } from './use-one-at-a-time';
 import { useTheme } from './use-theme';
 
@@ -25,6 +26,7 @@ type Props = {
   /** While a promise that it returns is pending, the button shows a spinner and ignores taps. */
   onPress(): unknown;
   kind?: keyof typeof LOOKS;
+  /** Left out when large text needs the width. */
   icon?: IconName;
   disabled?: boolean;
   /** Shares the width of a row. */
@@ -42,6 +44,7 @@ export function Button({
 }: Props) {
   const { colors } = useTheme();
   const { run, busy } = useOneAtATime();
+  const largeText = useLargeText();
   const { ink, fill }: Look = disabled ? DISABLED : LOOKS[kind];
 
   return (
@@ -57,7 +60,8 @@ export function Button({
         fill && { backgroundColor: colors[fill] },
       ]}
     >
-      {busy ? <ActivityIndicator color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
+      {busy && <ActivityIndicator color={colors[ink]} />}
+      {icon && !busy && !largeText && <Icon name={icon} color={ink} />}
       <Text variant="strong" color={ink} centered>
         {label}
       </Text>

@@ -5,27 +5,37 @@ import { Text } from './text';
 import { BORDER, RADIUS, SPACE } from './theme';
 import { useTheme } from './use-theme';
 
-export function Card({ style, ...props }: ViewProps) {
+type Content = {
+  /** For list rows, which bring their own spacing. */
+  holdsRows?: boolean;
+};
+
+export function Card({ holdsRows, style, ...props }: ViewProps & Content) {
   const { colors } = useTheme();
   return (
     <Column
-      gap="m"
+      gap={holdsRows ? 'xs' : 'm'}
       {...props}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.line }, style]}
+      style={[
+        styles.card,
+        holdsRows && styles.rows,
+        { backgroundColor: colors.surface, borderColor: colors.line },
+        style,
+      ]}
     />
   );
 }
 
-type SectionProps = { title: string; hint?: string; children: ReactNode };
+type SectionProps = Content & { title: string; hint?: string; children: ReactNode };
 
 /** A card under a heading. */
-export function Section({ title, hint, children }: SectionProps) {
+export function Section({ title, hint, holdsRows, children }: SectionProps) {
   return (
     <Column>
       <Text role="heading" variant="label" color="muted">
         {title}
       </Text>
-      <Card>{children}</Card>
+      <Card holdsRows={holdsRows}>{children}</Card>
       {hint ? (
         <Text variant="detail" color="muted">
           {hint}
@@ -37,4 +47,5 @@ export function Section({ title, hint, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.l, borderRadius: RADIUS.card, borderWidth: BORDER.thin },
+  rows: { paddingVertical: SPACE.xs },
 });

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
@@ -8,29 +7,29 @@ import { useTheme } from './use-theme';
 
 type Props = {
   label: string;
+  /** For screen readers, where the label alone doesn't say what is being chosen. */
+  spokenLabel?: string;
   /** A radio is one of several, a checkbox any of several. */
   role: 'radio' | 'checkbox';
   checked: boolean;
   onPress(): void;
   /** Shares the width of a row. */
   fills?: boolean;
-  leading?: ReactNode;
 };
 
-export function Chip({ label, role, checked, onPress, fills, leading }: Props) {
+export function Chip({ label, spokenLabel, role, checked, onPress, fills }: Props) {
   const { colors } = useTheme();
   const look = checked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.line };
   return (
     <Touchable
-      label={label}
+      label={spokenLabel ?? label}
       role={role}
       aria-checked={checked}
       onPress={onPress}
       style={[styles.chip, fills && styles.fills, look]}
     >
-      {leading}
       <Text variant="label" color={checked ? 'onAccent' : 'text'}>
         {label}
       </Text>
@@ -79,7 +78,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.control,

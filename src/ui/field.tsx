@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { BORDER, RADIUS, SIZE, SPACE, type Colors } from './theme';
+import { BORDER, RADIUS, SIZE, SPACE } from './theme';
 import { useAnnouncement } from './use-announcement';
 import { useTheme } from './use-theme';
 
@@ -40,22 +40,18 @@ export function FieldError({ error }: { error?: string }) {
   );
 }
 
-/** The outline around something typed or picked. */
-export function InputBox({
-  edge = 'outline',
-  children,
-}: {
-  edge?: keyof Colors;
-  children: ReactNode;
-}) {
+type BoxProps = { focused?: boolean; invalid?: boolean; children: ReactNode };
+
+/** The outline around something typed or picked. It is heavier while it has the keyboard. */
+export function InputBox({ focused, invalid, children }: BoxProps) {
   const { colors } = useTheme();
-  return (
-    <Row style={[styles.box, { backgroundColor: colors.surface, borderColor: colors[edge] }]}>
-      {children}
-    </Row>
-  );
+  const usualEdge = focused ? colors.accent : colors.outline;
+  const edge = invalid ? colors.problem : usualEdge;
+  const look = { backgroundColor: colors.surface, borderColor: edge, outlineColor: edge };
+  return <Row style={[styles.box, focused && styles.focused, look]}>{children}</Row>;
 }
 
 const styles = StyleSheet.create({
   box: { paddingLeft: SPACE.m, borderRadius: RADIUS.control, borderWidth: BORDER.thin },
+  focused: { outlineStyle: 'solid', outlineWidth: BORDER.thin },
 });

@@ -20,7 +20,7 @@ type Props = {
 export function Fold({ title, summary, icon, startsOpen = false, children }: Props) {
   const [open, setOpen] = useState(startsOpen);
   return (
-    <Card style={styles.card}>
+    <Card holdsRows>
       <ListRow
         icon={icon}
         title={title}
@@ -39,6 +39,5 @@ export function Fold({ title, summary, icon, startsOpen = false, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.xs, gap: SPACE.xs },
   content: { paddingBottom: SPACE.m },
 });

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Column } from './layout';
-import { BORDER, SIZE, SPACE } from './theme';
+import { TextScale } from './text-scale';
+import { BORDER, SIZE, SPACE, TEXT_SCALE } from './theme';
 import { useTheme } from './use-theme';
 
 export type FrameProps = {
@@ -47,7 +48,9 @@ export function Frame({ scrolls = true, footer, bottomInset, bottomGap = 0, chil
             { backgroundColor: colors.background, borderColor: colors.line },
           ]}
         >
-          <Column style={[styles.column, styles.footer]}>{footer}</Column>
+          <Column style={[styles.column, styles.footer]}>
+            <TextScale most={TEXT_SCALE.bar}>{footer}</TextScale>
+          </Column>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -7,10 +7,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
@@ -39,8 +37,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -59,8 +55,6 @@ export const ICONS = {
   arrived: UserPlus,
   chat: MessageCircle,
   check: Check,
-  checkboxOff: Square,
-  checkboxOn: SquareCheck,
   close: X,
   date: Calendar,
   delete: Trash,
@@ -87,8 +81,6 @@ export const ICONS = {
   print: Printer,
   privacy: ShieldCheck,
   problem: TriangleAlert,
-  radioOff: Circle,
-  radioOn: CircleDot,
   redo: Redo2,
   regenerate: RefreshCw,
   rules: SlidersHorizontal,

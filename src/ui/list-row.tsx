@@ -1,22 +1,27 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { CheckMark } from './check-mark';
 import { Icon } from './icon';
 import type { IconName } from './icons';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { SPACE } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useOneAtATime } from './use-one-at-a-time';
 import { useTheme } from './use-theme';
 
 type Words = {
   title: string;
   detail?: string;
+  /** A badge or a few words beside the title, or under it when large text needs the width. */
+  aside?: ReactNode;
   /** Replaces the title and detail for screen readers. */
   spokenLabel?: string;
 };
 
 type Props = Words & {
+  /** Left out when large text needs the width. */
   icon?: IconName;
   /** Defaults to an arrow. */
   trailing?: ReactNode;
@@ -36,6 +41,7 @@ export function ListRow({
 }: Props) {
   const { colors } = useTheme();
   const { run, busy } = useOneAtATime();
+  const largeText = useLargeText();
   return (
     <Touchable
       {...spoken(words)}
@@ -44,26 +50,20 @@ export function ListRow({
       onPress={() => run(onPress)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} color="accent" />}
+      {icon && !largeText && <Icon name={icon} color="accent" />}
       <RowWords {...words} />
       {busy ? <ActivityIndicator color={colors.accent} /> : trailing}
     </Touchable>
   );
 }
 
-const MARKS = {
-  checkbox: { on: 'checkboxOn', off: 'checkboxOff' },
-  radio: { on: 'radioOn', off: 'radioOff' },
-} as const;
-
 type CheckProps = Words & {
-  role?: keyof typeof MARKS;
+  role?: 'checkbox' | 'radio';
   checked: boolean;
-  trailing?: ReactNode;
   onPress(): void;
 };
 
-export function CheckRow({ role = 'checkbox', checked, trailing, onPress, ...words }: CheckProps) {
+export function CheckRow({ role = 'checkbox', checked, onPress, ...words }: CheckProps) {
   return (
     <Touchable
       {...spoken(words)}
@@ -72,27 +72,32 @@ export function CheckRow({ role = 'checkbox', checked, trailing, onPress, ...wor
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={MARKS[role][checked ? 'on' : 'off']} color={checked ? 'accent' : 'outline'} />
+      <CheckMark role={role} checked={checked} />
       <RowWords {...words} />
-      {trailing}
     </Touchable>
   );
 }
 
+/** The detail is the row's value, since a screen reader's hints can be switched off. */
 function spoken({ title, detail, spokenLabel }: Words) {
-  return spokenLabel ? { label: spokenLabel } : { label: title, accessibilityHint: detail };
+  return spokenLabel ? { label: spokenLabel } : { label: title, 'aria-valuetext': detail };
 }
 
-export function RowWords({ title, detail }: Words) {
+export function RowWords({ title, detail, aside }: Words) {
+  const largeText = useLargeText();
   return (
-    <Column gap="xxs" fills>
-      <Text variant="strong">{title}</Text>
-      {detail ? (
-        <Text variant="detail" color="muted">
-          {detail}
-        </Text>
-      ) : null}
-    </Column>
+    <>
+      <Column gap="xxs" fills>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+        {largeText && aside ? <Row>{aside}</Row> : null}
+      </Column>
+      {!largeText && aside}
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from './icons';
 import { ListRow } from './list-row';
 import { SheetHeading } from './sheet';
+import { TextScale } from './text-scale';
 import { RADIUS, SPACE } from './theme';
 import { useTheme } from './use-theme';
 
@@ -27,15 +28,24 @@ export function Menu({ title, items, onClose }: Props) {
         onAccessibilityEscape={onClose}
         style={[styles.fills, { backgroundColor: colors.scrim }]}
       >
-        <Pressable aria-hidden onPress={onClose} style={styles.fills} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fills}
+        />
         <View
           style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
           <SheetHeading title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.items}>
-            {items.map((item) => (
-              <ListRow key={item.title} {...item} trailing={null} onPress={() => choose(item)} />
-            ))}
+            {/* A menu that opens from a footer isn't bound by the footer's limit. */}
+            <TextScale>
+              {items.map((item) => (
+                <ListRow key={item.title} {...item} trailing={null} onPress={() => choose(item)} />
+              ))}
+            </TextScale>
           </ScrollView>
         </View>
       </View>

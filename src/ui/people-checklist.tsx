@@ -62,7 +62,7 @@ const PersonRow = memo(function PersonRow({ person, checked, onToggle }: RowProp
       title={person.name}
       detail={roles}
       checked={checked}
-      trailing={<Badge text={grade} />}
+      aside={<Badge text={grade} />}
       onPress={() => onToggle([person])}
     />
   );

@@ -4,13 +4,12 @@ import type { Grade } from '../domain/grades';
 import type { Person } from '../domain/member';
 import { searchPeople } from '../domain/names';
 import { Badge } from './badge';
-import { Button } from './button';
 import { Divider } from './divider';
-import { EmptyState } from './empty-state';
 import { GradeFilter } from './grade-filter';
 import { Column } from './layout';
 import { List } from './list';
 import { ListRow } from './list-row';
+import { NoMatches } from './no-matches';
 import { SearchField } from './text-field';
 import { SPACE } from './theme';
 import { useStrings } from './use-strings';
@@ -60,11 +59,7 @@ export function PeopleList<Item extends Person>({
           {renderActions?.(shown)}
         </Column>
       }
-      ListEmptyComponent={
-        <EmptyState title={common.noMatches}>
-          <Button label={common.clearFilters} onPress={clearFilters} />
-        </EmptyState>
-      }
+      ListEmptyComponent={<NoMatches onClear={clearFilters} />}
     />
   );
 }
@@ -88,7 +83,7 @@ export function PersonPicker<Item extends Person>({
         <ListRow
           title={person.name}
           detail={detailOf?.(person)}
-          trailing={<Badge text={common.grades[person.grade]} />}
+          aside={<Badge text={common.grades[person.grade]} />}
           onPress={() => onPick(person)}
         />
       )}

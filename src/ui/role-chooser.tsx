@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ROLES, type Role } from '../domain/roles';
-import { Icon } from './icon';
+import { CheckMark } from './check-mark';
 import { Row } from './layout';
 import { RoleIcon } from './role-icon';
 import { Text } from './text';
@@ -53,11 +53,7 @@ function RoleTile({ role, checked, onPress }: { role: Role; checked: boolean; on
       style={[styles.tile, look]}
     >
       <View style={styles.mark}>
-        <Icon
-          name={checked ? 'checkboxOn' : 'checkboxOff'}
-          color={checked ? 'text' : 'outline'}
-          size={SIZE.smallIcon}
-        />
+        <CheckMark role="checkbox" checked={checked} size={SIZE.smallIcon} />
       </View>
       <RoleIcon role={role} size={SIZE.largeIcon} />
       <Text variant="label" centered style={{ color: roles[role].ink }}>

@@ -4,6 +4,8 @@ import { use, useLayoutEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frame, type FrameProps } from './frame';
 import { StorageBanner } from './storage-banner';
+import { TextScale } from './text-scale';
+import { TEXT_SCALE } from './theme';
 
 type Props = FrameProps & {
   title: string;
@@ -23,7 +25,9 @@ export function Screen({ title, headerRight, ...frame }: Props) {
 
   return (
     <>
-      <StorageBanner />
+      <TextScale most={TEXT_SCALE.bar}>
+        <StorageBanner />
+      </TextScale>
       <Frame
         {...frame}
         bottomInset={tabBarHeight === undefined ? insets.bottom : 0}

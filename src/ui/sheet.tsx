@@ -5,7 +5,8 @@ import { Frame, type FrameProps } from './frame';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
-import { SPACE } from './theme';
+import { TextScale } from './text-scale';
+import { SPACE, TEXT_SCALE } from './theme';
 import { useStrings } from './use-strings';
 import { useTheme } from './use-theme';
 
@@ -27,7 +28,10 @@ export function Sheet({ title, onClose, ...frame }: HeadingProps & FrameProps) {
       >
         <SheetHeading title={title} onClose={onClose} />
         <Divider />
-        <Frame {...frame} bottomInset={insets.bottom} />
+        {/* A sheet that opens from a footer isn't bound by the footer's limit. */}
+        <TextScale>
+          <Frame {...frame} bottomInset={insets.bottom} />
+        </TextScale>
       </View>
     </Modal>
   );
@@ -37,9 +41,11 @@ export function SheetHeading({ title, onClose }: HeadingProps) {
   const { common } = useStrings();
   return (
     <Row style={styles.heading}>
-      <Text role="heading" variant="title" numberOfLines={2} style={styles.fills}>
-        {title}
-      </Text>
+      <TextScale most={TEXT_SCALE.bar}>
+        <Text role="heading" variant="title" numberOfLines={2} style={styles.fills}>
+          {title}
+        </Text>
+      </TextScale>
       <IconButton icon="close" label={common.close} onPress={onClose} />
     </Row>
   );

@@ -5,6 +5,7 @@ import { adjustable } from './adjustable';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useTextScale } from './text-scale';
 import { SIZE } from './theme';
 import { useStrings } from './use-strings';
 
@@ -31,6 +32,7 @@ export function Stepper({
   disabled,
 }: Props) {
   const { common } = useStrings();
+  const labelWidth = 2 * SIZE.target * useTextScale();
   const canStep = (by: number) => !disabled && range.min <= value + by && value + by <= range.max;
   const color = disabled ? 'muted' : 'text';
 
@@ -46,7 +48,7 @@ export function Stepper({
       aria-disabled={disabled}
     >
       <Row wraps>
-        <Row style={styles.label}>
+        <Row style={[styles.label, { flexBasis: labelWidth }]}>
           {leading}
           <Text variant="strong" color={color}>
             {label}
@@ -84,7 +86,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexBasis: 2 * SIZE.target },
+  label: { flexGrow: 1, flexShrink: 1 },
   buttons: { marginLeft: 'auto', maxWidth: '100%' },
   value: { minWidth: 0.75 * SIZE.target, fontVariant: ['tabular-nums'] },
 });

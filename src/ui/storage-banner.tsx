@@ -45,7 +45,7 @@ export function StorageBanner() {
 
 const styles = StyleSheet.create({
   // With large text it scrolls, rather than push the screen out of view.
-  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   margins: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   buttons: { justifyContent: 'flex-end' },
 });

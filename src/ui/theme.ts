@@ -36,7 +36,7 @@ const dark: Colors = {
   muted: '#C5C8DE',
   accent: '#F6BF4F',
   onAccent: '#1C1503',
-  accentSoft: '#352E2B',
+  accentSoft: '#232E70',
   problem: '#FFB4A9',
   problemSoft: '#451B26',
   scrim: '#000000B3',
@@ -86,6 +86,15 @@ export const SIZE = {
 } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
+
+/** Multiples of the usual text size. */
+export const TEXT_SCALE = {
+  /** Beyond this, words no longer fit side by side on a small phone. */
+  sideBySide: 1.25,
+  icon: 1.35,
+  /** What never scrolls away stops growing here, or it would leave no room for what does. */
+  bar: 1.5,
+} as const;
 
 export const TYPE = {
   /** To be read from across the street. */

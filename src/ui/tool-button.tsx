@@ -2,9 +2,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
-import { RADIUS, SIZE, SPACE } from './theme';
+import { RADIUS, SIZE, SPACE, TEXT_SCALE } from './theme';
 import { Touchable } from './touchable';
-import { LARGE_TEXT } from './use-large-text';
 import { useOneAtATime } from './use-one-at-a-time';
 import { useTheme } from './use-theme';
 
@@ -29,7 +28,7 @@ export function ToolButton({ icon, label, spokenLabel, onPress }: Props) {
       style={[styles.button, { backgroundColor: colors.accentSoft }]}
     >
       {busy ? <ActivityIndicator color={colors.accent} /> : <Icon name={icon} color="accent" />}
-      <Text variant="caption" color="accent" centered maxFontSizeMultiplier={LARGE_TEXT}>
+      <Text variant="caption" color="accent" centered maxFontSizeMultiplier={TEXT_SCALE.sideBySide}>
         {label}
       </Text>
     </Touchable>

@@ -1,8 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
-/** The text scale beyond which words no longer fit side by side on a small phone. */
-export const LARGE_TEXT = 1.25;
+import { useTextScale } from './text-scale';
+import { TEXT_SCALE } from './theme';
 
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_TEXT;
+  return useTextScale() > TEXT_SCALE.sideBySide;
 }

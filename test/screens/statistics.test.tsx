@@ -29,7 +29,7 @@ test('a row gives the total, each role, the rests and the deviation', async () =
 
 test('a row more than one turn from the mean is highlighted', async () => {
   await openStatistics(proven);
-  expect(screen.getAllByRole('button', { name: /Highlighted/ })).toEqual([row('Aoi')]);
+  expect(screen.getAllByRole('button', { name: /than a fair share/ })).toEqual([row('Aoi')]);
 });
 
 test('the spread is the most turns less the fewest', async () => {

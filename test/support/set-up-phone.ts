@@ -1,7 +1,11 @@
 import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { setTextSize } from './display';
 
 setUpTests();
+
+// The preset's phone has 200% text.
+beforeEach(() => setTextSize(1));
 
 // The router's own test set-up replaces Reanimated with a mock on which the carousel can't run.
 jest.mock('expo-router/build/testing-library/mocks', () => ({}));

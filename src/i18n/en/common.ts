@@ -79,6 +79,7 @@ export const common = {
   decrease: (label: string) => `Decrease: ${label}`,
 
   allGrades: 'All grades',
+  search: 'Search',
   searchByName: 'Search by name',
   noMatches: 'No matches',
   clearFilters: 'Clear filters',

@@ -15,7 +15,7 @@ export const members = {
     editTitle: 'Edit member',
     labels: { name: 'Name', reading: 'Reading', grade: 'Grade', roles: 'Roles', note: 'Note' },
     optional: 'Optional',
-    readingPlaceholder: 'Optional, for sorting and search',
+    readingHint: 'The name in kana, for sorting and search.',
     noteHint: 'Never shown on a table, printed or shared with one.',
     inactiveDetail: 'Stays in the list, but is left out of new tables',
 

@@ -13,7 +13,7 @@ export const setup = {
   noRoom: 'No room for another table',
 
   title: 'Title',
-  titleExample: 'e.g. Summer festival, day one',
+  titleExample: 'e.g. Festival eve',
   eventDate: 'Event date',
   errors: {
     required: 'Enter a title',

@@ -17,7 +17,8 @@ export const statistics = {
   deviationHeading: '±',
   deviationMeaning:
     '± is the difference from a fair share: the mean, scaled to the time that someone is there. Rows more than 1 off are highlighted.',
-  highlighted: 'Highlighted',
+  aboveShare: 'More than a fair share',
+  belowShare: 'Less than a fair share',
   awayFor: (turns: number) => `Away for ${counted(turns, 'turn')}`,
   playedElsewhere: (turns: number) => `${counted(turns, 'turn')} in other tables`,
   fairest: 'As even as the rules allow',

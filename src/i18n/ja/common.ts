@@ -69,6 +69,7 @@ export const common: typeof en = {
   decrease: (label) => `${label}を減らす`,
 
   allGrades: '全学年',
+  search: '検索',
   searchByName: '名前で検索',
   noMatches: '見つかりませんでした',
   clearFilters: '絞り込みを解除',

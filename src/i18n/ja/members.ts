@@ -14,7 +14,7 @@ export const members: typeof en = {
     editTitle: 'メンバーを編集',
     labels: { name: '名前', reading: 'ふりがな', grade: '学年', roles: 'できる担当', note: 'メモ' },
     optional: '任意',
-    readingPlaceholder: '任意（並び順と検索に使います）',
+    readingHint: '並び順と検索に使います。',
     noteHint: '当番表やその印刷・共有には載りません。',
     inactiveDetail: '名簿に残し、新しい当番表には入れません',
 

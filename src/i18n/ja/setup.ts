@@ -13,7 +13,7 @@ export const setup: typeof en = {
   noRoom: 'これ以上作成できません',
 
   title: 'タイトル',
-  titleExample: '例：夏祭り 1日目',
+  titleExample: '例：夏祭り',
   eventDate: '開催日',
   errors: {
     required: 'タイトルを入力してください',

@@ -15,7 +15,8 @@ export const statistics: typeof en = {
   deviationHeading: '±',
   deviationMeaning:
     '±は平均との差です。不在の番がある人は、いる時間に合わせて計算します。差が1回を超える人には色が付きます。',
-  highlighted: '偏りあり',
+  aboveShare: '出番が多めです',
+  belowShare: '出番が少なめです',
   awayFor: (turns) => `不在${turns}回`,
   playedElsewhere: (turns) => `ほかの表で${turns}回`,
   fairest: 'このルールでいちばん公平な割り当てです',

@@ -44,7 +44,7 @@ export function ListSource({ text, onChangeText, onRead }: Props) {
       ) : (
         <Text>{source.intro}</Text>
       )}
-      <Card>
+      <Card holdsRows>
         <ListRow
           icon="spreadsheet"
           title={source.chooseFile}

@@ -9,6 +9,7 @@ import { useTheme } from '../../ui/use-theme';
 
 type Props = {
   title: string;
+  /** Large text leaves room for the title only. */
   details: readonly string[];
   /** Each detail is cut after this many lines. Screen readers get all of it. */
   maxLines: number;
@@ -18,8 +19,7 @@ type Props = {
 /** A problem in few enough lines to stay in view. A tap tells the rest. */
 export function WarningBar({ title, details, maxLines, onPress }: Props) {
   const { colors } = useTheme();
-  const largeText = useLargeText();
-  const shown = largeText ? details.slice(0, 1) : details;
+  const shown = useLargeText() ? [] : details;
   return (
     <Touchable
       label={[title, ...details].join('\n')}
@@ -32,7 +32,7 @@ export function WarningBar({ title, details, maxLines, onPress }: Props) {
           {title}
         </Text>
         {shown.map((detail) => (
-          <Text key={detail} variant="detail" numberOfLines={largeText ? 1 : maxLines}>
+          <Text key={detail} variant="detail" numberOfLines={maxLines}>
             {detail}
           </Text>
         ))}

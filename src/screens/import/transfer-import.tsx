@@ -55,7 +55,7 @@ export function TransferImport({ transfer }: { transfer: Transfer }) {
           message={words.noRoomFor[limit](LIMITS[limit])}
         />
       )}
-      <Section title={words.how}>
+      <Section holdsRows title={words.how}>
         {choice('merge', words.mergeDetail)}
         <Divider />
         {choice('replace', words.replaceDetail)}

@@ -81,7 +81,8 @@ function NameFields({ form, focusesName }: Props) {
           <TextField
             ref={readingInput}
             label={labels.reading}
-            placeholder={words.readingPlaceholder}
+            placeholder={words.optional}
+            hint={words.readingHint}
             error={state.meta.isValid ? undefined : common.tooLong(MAX_LENGTH.reading)}
             defaultValue={state.value}
             onChangeText={handleChange}

@@ -56,11 +56,11 @@ function NameTag({
   return (
     <View style={[styles.tag, { backgroundColor: fill, borderColor: colors.line }]}>
       {memberId === null ? (
-        <Text color="problem" style={nameType}>
+        <Text variant="name" color="problem" style={nameType}>
           {common.emptySlot}
         </Text>
       ) : (
-        <Text color={followed ? 'onAccent' : 'text'} style={nameType}>
+        <Text variant="name" color={followed ? 'onAccent' : 'text'} style={nameType}>
           {names.nameOf(memberId)}
         </Text>
       )}
@@ -81,15 +81,26 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxs,
   },
   above: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.s },
-  players: { justifyContent: 'center', paddingVertical: SPACE.xxs },
+  players: { overflow: 'hidden' },
   fills: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -BORDER.thin },
+  // Rules part the names, so that one on two lines isn't read as two. The outer ones are tucked away.
+  tags: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    marginLeft: -BORDER.thin,
+    marginTop: -BORDER.thin,
+  },
   tag: {
+    flexGrow: 1,
+    justifyContent: 'center',
     // Just under half, so that rounding never pushes the second name onto a line of its own.
     minWidth: '49.5%',
     maxWidth: '100%',
     paddingLeft: SPACE.s,
     paddingRight: SPACE.xs,
     borderLeftWidth: BORDER.thin,
+    borderTopWidth: BORDER.thin,
   },
 });

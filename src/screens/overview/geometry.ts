@@ -12,14 +12,10 @@ const USUAL = { name: 124, turn: SIZE.target, row: SIZE.target };
 const COMPACT = { name: 96, turn: 24, row: 28 };
 const MOST_OF_WINDOW_FOR_NAMES = 0.42;
 
-export function geometryFor(
-  window: { width: number; fontScale: number },
-  compact: boolean,
-): Geometry {
+export function geometryFor(windowWidth: number, scale: number, compact: boolean): Geometry {
   const { name, turn, row } = compact ? COMPACT : USUAL;
-  const scale = Math.max(1, window.fontScale);
   return {
-    nameWidth: Math.min(name * scale, window.width * MOST_OF_WINDOW_FOR_NAMES),
+    nameWidth: Math.min(name * scale, windowWidth * MOST_OF_WINDOW_FOR_NAMES),
     turnWidth: turn * scale,
     rowHeight: row * scale,
     compact,

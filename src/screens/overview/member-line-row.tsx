@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../domain/member';
 import type { Mark, MemberLine } from '../../domain/member-lines';
+import { Icon } from '../../ui/icon';
 import { RoleIcon } from '../../ui/role-icon';
 import { Text } from '../../ui/text';
 import { BORDER, RADIUS, SIZE, SPACE } from '../../ui/theme';
@@ -38,6 +39,8 @@ export const MemberLineRow = memo(function MemberLineRow({ grid, person, lineOf 
           <Text variant="caption" color="muted" numberOfLines={1}>
             {common.away}
           </Text>
+          {/* The word may be scrolled out of view. */}
+          <View style={[styles.awayLine, { backgroundColor: colors.outline }]} />
         </View>
       ))}
       {marks.map((mark) => (
@@ -64,12 +67,19 @@ function RoleMark({ turn, role, broken, geometry }: Mark & { geometry: Geometry 
       <View style={[styles.mark, { width: side, height: side }, look]}>
         <RoleIcon role={role} size={geometry.compact ? SIZE.smallIcon : SIZE.icon} />
       </View>
+      {broken.length > 0 && (
+        <View style={[styles.flag, { backgroundColor: colors.problem }]}>
+          <Icon name="problem" color="surface" size={geometry.compact ? SPACE.s : SPACE.m} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: BORDER.thin },
-  away: { alignItems: 'flex-start', paddingLeft: SPACE.xs },
+  away: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  awayLine: { flex: 1, height: BORDER.thin },
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tag },
+  flag: { position: 'absolute', top: 0, right: 0, padding: SPACE.xxs, borderRadius: RADIUS.tag },
 });

@@ -9,6 +9,8 @@ import { Badge, RoleBadge } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { TextScale, useTextScale } from '../../ui/text-scale';
+import { TEXT_SCALE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 import { GapRow } from './gap-row';
@@ -36,24 +38,28 @@ export function OverviewScreen({ table }: { table: RotationTable }) {
             <RoleBadge key={role} role={role} />
           ))}
           {violations > 0 && (
-            <Badge tone="problem" icon="checkboxOff" text={common.violationCount(violations)} />
+            <Badge tone="problem" icon="problem" text={common.violationCount(violations)} />
           )}
         </Row>
       }
     >
-      <WholeTable table={table} compact={compact} />
+      {/* Its headings never scroll away. Member placement says the same in text of any size. */}
+      <TextScale most={TEXT_SCALE.bar}>
+        <WholeTable table={table} compact={compact} />
+      </TextScale>
     </Screen>
   );
 }
 
 function WholeTable({ table, compact }: { table: RotationTable; compact: boolean }) {
   const window = useWindowDimensions();
+  const scale = useTextScale();
   const { people } = useTableNames(table);
   const [scrollX] = useState(() => new Animated.Value(0));
   const lineOf = useMemo(() => memberLines(table), [table]);
   const grid = useMemo(
-    () => ({ table, scrollX, geometry: geometryFor(window, compact) }),
-    [table, scrollX, window, compact],
+    () => ({ table, scrollX, geometry: geometryFor(window.width, scale, compact) }),
+    [table, scrollX, window.width, scale, compact],
   );
   const { nameWidth, turnWidth, rowHeight } = grid.geometry;
 

@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { startTimeOf, timeAndPlace } from '../../domain/line-up';
 import { countEmptySlots, type Turn } from '../../domain/table';
 import { violationsOf } from '../../domain/violations';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { BORDER, SPACE } from '../../ui/theme';
+import { BORDER, SIZE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
@@ -48,12 +50,15 @@ function TurnHeading({ grid: { table, geometry }, turn }: { grid: Grid; turn: Tu
         problems.length > 0 && { backgroundColor: colors.problemSoft },
       ]}
     >
-      <Text
-        variant={geometry.compact ? 'caption' : 'strong'}
-        color={problems.length > 0 ? 'problem' : 'accent'}
-      >
-        {turn.index + 1}
-      </Text>
+      <Row gap="xxs" wraps style={styles.number}>
+        <Text
+          variant={geometry.compact ? 'caption' : 'strong'}
+          color={problems.length > 0 ? 'problem' : 'accent'}
+        >
+          {turn.index + 1}
+        </Text>
+        {violations > 0 && <Icon name="problem" color="problem" size={SIZE.smallIcon} />}
+      </Row>
       {details.length > 0 && (
         <Text variant="caption" color="muted" centered numberOfLines={3}>
           {details.join('\n')}
@@ -65,5 +70,6 @@ function TurnHeading({ grid: { table, geometry }, turn }: { grid: Grid; turn: Tu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: BORDER.thin },
+  number: { justifyContent: 'center' },
   turn: { minWidth: 0, alignItems: 'center', paddingTop: SPACE.m, paddingBottom: SPACE.xs },
 });

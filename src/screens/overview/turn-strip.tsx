@@ -24,6 +24,8 @@ export function TurnStrip({ grid: { table, geometry } }: { grid: Grid }) {
   return (
     <Pressable
       aria-hidden
+      accessible={false}
+      tabIndex={-1}
       onPressIn={(event) => {
         touched.current = turnAt(event.nativeEvent.locationX);
       }}

@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
 import { placementsOf, timeAndPlace, type Placement } from '../../domain/line-up';
 import type { Person } from '../../domain/member';
 import { perRole, ROLES } from '../../domain/roles';
@@ -11,7 +10,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { goToTurn } from '../navigation/go-to-turn';
 
@@ -38,7 +36,7 @@ export function MemberTurns({ table, person }: { table: RotationTable; person: P
       {placements.length === 0 ? (
         <EmptyState title={words.noTurns} />
       ) : (
-        <Card style={styles.turns}>
+        <Card holdsRows>
           {placements.map((placement, position) => (
             <Fragment key={placement.turn.index}>
               {position > 0 && <Divider />}
@@ -60,10 +58,8 @@ function TurnRow({ table, turn, role }: Placement & { table: RotationTable }) {
       title={title}
       detail={when}
       spokenLabel={common.list([title, when, common.roles[role]].filter(Boolean))}
-      trailing={<RoleBadge role={role} />}
+      aside={<RoleBadge role={role} />}
       onPress={() => goToTurn(table.id, turn.index)}
     />
   );
 }
-
-const styles = StyleSheet.create({ turns: { gap: 0, paddingVertical: SPACE.xs } });

@@ -11,6 +11,7 @@ import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 
@@ -64,6 +65,7 @@ type RowProps = { turn: number; handover: Handover; names: TableNames };
 
 function HandoverRow({ turn, handover, names }: RowProps) {
   const t = useStrings();
+  const largeText = useLargeText();
   const { role, from, to } = handover;
   const nameOf = (id: string | null) => (id === null ? t.common.emptySlot : names.nameOf(id));
   const spoken = t.day.replan.spokenChange(
@@ -73,14 +75,14 @@ function HandoverRow({ turn, handover, names }: RowProps) {
   );
 
   return (
-    <Row wraps accessible aria-label={spoken} style={styles.words}>
+    <Row accessible aria-label={spoken} style={largeText && styles.stacked}>
       <RoleBadge role={role} />
-      <Text color="muted" style={styles.name}>
-        {nameOf(from)}
-      </Text>
-      <Text variant="title" color={to === null ? 'problem' : 'text'} style={styles.name}>
-        → {nameOf(to)}
-      </Text>
+      <Row wraps fills={!largeText} style={styles.words}>
+        <Text color="muted">{nameOf(from)}</Text>
+        <Text variant="title" color={to === null ? 'problem' : 'text'}>
+          → {nameOf(to)}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -88,6 +90,6 @@ function HandoverRow({ turn, handover, names }: RowProps) {
 const styles = StyleSheet.create({
   list: { gap: SPACE.s },
   card: { gap: SPACE.s, padding: SPACE.m },
-  words: { rowGap: SPACE.xxs },
-  name: { maxWidth: '100%' },
+  words: { maxWidth: '100%', rowGap: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

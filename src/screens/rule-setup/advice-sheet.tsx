@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { Fragment, useDeferredValue, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { findRemedies, type Change, type Remedy } from '../../assigner/advice/remedies';
 import { Section } from '../../ui/card';
+import { Divider } from '../../ui/divider';
 import type { IconName } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -37,18 +38,23 @@ export function AdviceSheet({ setup, warning, causes, onApply, onClose }: Props)
   return (
     <Sheet title={words.title} onClose={onClose}>
       <Notice tone="problem" title={warning} message={causes.join('\n\n')} />
-      <Section title={words.remedies} hint={words.generateAnyway}>
+      <Section
+        holdsRows={Boolean(remedies?.length)}
+        title={words.remedies}
+        hint={words.generateAnyway}
+      >
         {remedies === null && <ActivityIndicator color={colors.accent} />}
         {remedies?.length === 0 && <Text>{words.noRemedy}</Text>}
         {remedies?.map((remedy, index) => (
-          <ListRow
-            key={index}
-            icon={ICONS[remedy.change.kind]}
-            title={changeText(remedy.change, setup.candidates, t)}
-            detail={remedy.leastEmpty === 0 ? words.enough : words.stillShort(remedy.leastEmpty)}
-            trailing={null}
-            onPress={() => onApply(remedy)}
-          />
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={ICONS[remedy.change.kind]}
+              title={changeText(remedy.change, setup.candidates, t)}
+              detail={remedy.leastEmpty === 0 ? words.enough : words.stillShort(remedy.leastEmpty)}
+              onPress={() => onApply(remedy)}
+            />
+          </Fragment>
         ))}
       </Section>
     </Sheet>

@@ -45,6 +45,7 @@ export function AwayTurns({ range, turnCount, timing, onChange }: Props) {
   return (
     <Section title={words.when}>
       <ChoiceChips
+        fills
         label={words.when}
         options={KINDS}
         labelOf={(kind) => words.kinds[kind]}

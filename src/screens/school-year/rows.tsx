@@ -8,7 +8,6 @@ import { Column, Row } from '../../ui/layout';
 import { CheckRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 
 type AnswerProps = {
@@ -23,7 +22,8 @@ export const PreschoolerRow = memo(function PreschoolerRow({
   movesUp,
   onAnswer,
 }: AnswerProps) {
-  const words = useStrings().members.schoolYear;
+  const { common, members } = useStrings();
+  const words = members.schoolYear;
   return (
     <Column style={styles.row}>
       <Text variant="strong">{member.name}</Text>
@@ -32,6 +32,7 @@ export const PreschoolerRow = memo(function PreschoolerRow({
           fills
           role="radio"
           label={words.startsSchool}
+          spokenLabel={common.labelled(member.name, words.startsSchool)}
           checked={movesUp === true}
           onPress={() => onAnswer(member.id, true)}
         />
@@ -39,6 +40,7 @@ export const PreschoolerRow = memo(function PreschoolerRow({
           fills
           role="radio"
           label={words.staysInPreschool}
+          spokenLabel={common.labelled(member.name, words.staysInPreschool)}
           checked={movesUp === false}
           onPress={() => onAnswer(member.id, false)}
         />
@@ -51,14 +53,12 @@ export const PupilRow = memo(function PupilRow({ member, movesUp = true, onAnswe
   const { grades } = useStrings().common;
   const change = useChangeWords(member, member.grade, nextGrade(member.grade));
   const outcome = movesUp ? change.shown : grades[member.grade];
-  const isLargeText = useLargeText();
   return (
     <CheckRow
       title={member.name}
       spokenLabel={change.spoken}
       checked={movesUp}
-      detail={isLargeText ? outcome : undefined}
-      trailing={!isLargeText && <Text>{outcome}</Text>}
+      aside={<Text>{outcome}</Text>}
       onPress={() => onAnswer(member.id, !movesUp)}
     />
   );

@@ -73,7 +73,7 @@ function Files({ onExportAll }: { onExportAll(): Promise<void> }) {
   const openFile = useOpenFile();
   return (
     <>
-      <Section title={data.backup} hint={data.exportAllPrivate}>
+      <Section holdsRows title={data.backup} hint={data.exportAllPrivate}>
         <ListRow
           icon="exportData"
           title={data.exportAll}
@@ -88,7 +88,7 @@ function Files({ onExportAll }: { onExportAll(): Promise<void> }) {
           onPress={openFile}
         />
       </Section>
-      <Section title={data.received}>
+      <Section holdsRows title={data.received}>
         <ListRow
           icon="openFile"
           title={files.openFile}

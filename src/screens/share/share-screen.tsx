@@ -1,14 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import type { RotationTable } from '../../domain/table';
 import { Section } from '../../ui/card';
 import { Divider } from '../../ui/divider';
-import { Column } from '../../ui/layout';
 import { CheckRow, ListRow } from '../../ui/list-row';
 import { PersonPicker } from '../../ui/people-list';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
-import { SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 import { useTableSharing } from './use-table-sharing';
@@ -22,7 +19,7 @@ export function ShareScreen({ table }: { table: RotationTable }) {
 
   return (
     <Screen title={words.title}>
-      <Ways title={words.onPaper}>
+      <Section holdsRows title={words.onPaper}>
         <ListRow
           icon="print"
           title={words.pdf}
@@ -35,9 +32,9 @@ export function ShareScreen({ table }: { table: RotationTable }) {
           checked={findYourName}
           onPress={() => setFindYourName(!findYourName)}
         />
-      </Ways>
+      </Section>
 
-      <Ways title={words.inChat}>
+      <Section holdsRows title={words.inChat}>
         <ListRow
           icon="chat"
           title={words.tableText}
@@ -46,9 +43,9 @@ export function ShareScreen({ table }: { table: RotationTable }) {
         />
         <Divider />
         <ListRow icon="member" title={words.memberText} onPress={() => setPickingMember(true)} />
-      </Ways>
+      </Section>
 
-      <Ways title={words.asFile}>
+      <Section holdsRows title={words.asFile}>
         <ListRow
           icon="file"
           title={words.tableFile}
@@ -62,7 +59,7 @@ export function ShareScreen({ table }: { table: RotationTable }) {
           detail={words.csvDetail}
           onPress={sharing.shareCsv}
         />
-      </Ways>
+      </Section>
 
       {/* It stays open after a pick, to go from one family to the next. */}
       {isPickingMember && (
@@ -73,16 +70,3 @@ export function ShareScreen({ table }: { table: RotationTable }) {
     </Screen>
   );
 }
-
-function Ways({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Section title={title}>
-      <Column gap="xs" style={styles.rows}>
-        {children}
-      </Column>
-    </Section>
-  );
-}
-
-// Rows bring their own padding, so they take back some of the card's.
-const styles = StyleSheet.create({ rows: { marginVertical: -SPACE.m } });

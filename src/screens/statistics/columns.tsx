@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ROLES, type Role } from '../../domain/roles';
 import { Row } from '../../ui/layout';
 import { RoleIcon } from '../../ui/role-icon';
 import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
 import { SPACE } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 
@@ -21,11 +23,11 @@ type Props = {
 
 /** Lines up the headings and every row. Where the name has no room, the numbers drop below it. */
 export function Columns({ name, renderRole, total, rests, deviation }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const cell = (width: number) => [styles.cell, { width: width * fontScale }];
+  const scale = useTextScale();
+  const cell = (width: number) => [styles.cell, { width: width * scale }];
   return (
     <Row wraps gap="xxs">
-      <View style={[styles.name, { flexBasis: WIDTH.name * fontScale }]}>{name}</View>
+      <View style={[styles.name, { flexBasis: WIDTH.name * scale }]}>{name}</View>
       <View style={styles.numbers}>
         {ROLES.map((role) => (
           <View key={role} style={cell(WIDTH.role)}>
@@ -40,10 +42,12 @@ export function Columns({ name, renderRole, total, rests, deviation }: Props) {
   );
 }
 
-/** Hidden from screen readers, since each row says what its numbers are. */
+/** Screen readers and large text do without these: each row then says what its numbers are. */
 export function ColumnHeadings() {
   const words = useStrings().statistics;
   const { colors } = useTheme();
+  if (useLargeText()) return null;
+
   const heading = (text: string) => (
     <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
       {text}

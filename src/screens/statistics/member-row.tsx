@@ -6,9 +6,11 @@ import type { Person } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { standsOut, type MemberStatistics } from '../../domain/statistics';
 import type { Strings } from '../../i18n/strings';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Columns } from './columns';
@@ -26,11 +28,13 @@ export const MemberRow = memo(function MemberRow({ tableId, person, counts, reas
   const t = useStrings();
   const { colors } = useTheme();
   const highlighted = standsOut(counts);
+  const largeText = useLargeText();
+  const inWords = countsInWords(counts, t);
   const notes = notesOn(counts, reason, t);
 
   return (
     <Touchable
-      label={t.common.list([person.name, ...spokenCounts(counts, t), ...notes])}
+      label={t.common.list([person.name, ...inWords, ...notes])}
       onPress={() =>
         router.navigate({
           pathname: '/tables/[id]/placement',
@@ -39,26 +43,20 @@ export const MemberRow = memo(function MemberRow({ tableId, person, counts, reas
       }
       style={[styles.row, { backgroundColor: highlighted ? colors.accentSoft : colors.surface }]}
     >
-      <Columns
-        name={<Text variant="strong">{person.name}</Text>}
-        renderRole={(role) => <Text variant="detail">{counts.byRole[role]}</Text>}
-        total={<Text variant="strong">{counts.total}</Text>}
-        rests={
-          <Text variant="detail" color="muted">
-            {counts.rests}
-          </Text>
-        }
-        deviation={
-          <Text
-            variant={highlighted ? 'label' : 'detail'}
-            color={highlighted ? 'accent' : 'muted'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {signed(counts.deviation)}
-          </Text>
-        }
-      />
+      {largeText ? (
+        <>
+          <Text variant="strong">{person.name}</Text>
+          <Row wraps style={styles.inWords}>
+            {inWords.map((count) => (
+              <Text key={count} variant="detail">
+                {count}
+              </Text>
+            ))}
+          </Row>
+        </>
+      ) : (
+        <CountColumns person={person} counts={counts} />
+      )}
       <Bar counts={counts} most={most} />
       {notes.map((note) => (
         <Text key={note} variant="detail" color="muted">
@@ -68,6 +66,32 @@ export const MemberRow = memo(function MemberRow({ tableId, person, counts, reas
     </Touchable>
   );
 });
+
+function CountColumns({ person, counts }: Pick<Props, 'person' | 'counts'>) {
+  const highlighted = standsOut(counts);
+  return (
+    <Columns
+      name={<Text variant="strong">{person.name}</Text>}
+      renderRole={(role) => <Text variant="detail">{counts.byRole[role]}</Text>}
+      total={<Text variant="strong">{counts.total}</Text>}
+      rests={
+        <Text variant="detail" color="muted">
+          {counts.rests}
+        </Text>
+      }
+      deviation={
+        <Text
+          variant={highlighted ? 'label' : 'detail'}
+          color={highlighted ? 'accent' : 'muted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {signed(counts.deviation)}
+        </Text>
+      }
+    />
+  );
+}
 
 function Bar({ counts, most }: Pick<Props, 'counts' | 'most'>) {
   const { colors, roles } = useTheme();
@@ -94,13 +118,13 @@ function signed(deviation: number): string {
   return deviation > 0 ? `+${size}` : `−${size}`;
 }
 
-function spokenCounts(counts: MemberStatistics, { common, statistics: words }: Strings): string[] {
+/** For screen readers, and for text too large for columns. */
+function countsInWords(counts: MemberStatistics, { common, statistics: words }: Strings): string[] {
   return [
     `${words.total} ${counts.total}`,
     ...ROLES.map((role) => `${common.roles[role]} ${counts.byRole[role]}`),
     `${words.rests} ${counts.rests}`,
     `${words.deviation} ${signed(counts.deviation)}`,
-    ...(standsOut(counts) ? [words.highlighted] : []),
   ];
 }
 
@@ -110,6 +134,8 @@ function notesOn(
   t: Strings,
 ): string[] {
   const notes = [];
+  if (standsOut(counts))
+    notes.push(t.statistics[counts.deviation > 0 ? 'aboveShare' : 'belowShare']);
   if (counts.away > 0) notes.push(t.statistics.awayFor(counts.away));
   if (counts.playedElsewhere > 0) notes.push(t.statistics.playedElsewhere(counts.playedElsewhere));
   if (reason) notes.push(reasonText(reason, t));
@@ -124,6 +150,7 @@ function reasonText(reason: StandOutReason, { common, statistics: { reasons } }:
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  inWords: { columnGap: SPACE.xl, rowGap: 0 },
   bar: { flexDirection: 'row', gap: SPACE.xxs, height: SPACE.s },
   part: { borderRadius: RADIUS.tag },
 });

@@ -77,8 +77,8 @@ function SortAndFilterSheet({ filter, onChange, onClose }: Props & { onClose(): 
       onClose={onClose}
       footer={<Button kind="main" label={common.done} onPress={onClose} />}
     >
-      <Section title={words.sort}>
-        <Column gap="xxs" role="radiogroup">
+      <Section holdsRows title={words.sort}>
+        <Column gap="xxs" role="radiogroup" aria-label={words.sort}>
           {LIST_SORTS.map((sort) => (
             <CheckRow
               key={sort}

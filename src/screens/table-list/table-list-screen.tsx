@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { List } from '../../ui/list';
+import { NoMatches } from '../../ui/no-matches';
 import { Screen } from '../../ui/screen';
 import { SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
@@ -51,7 +52,6 @@ export function TableListScreen() {
 }
 
 function Tables() {
-  const { common } = useStrings();
   const { tables, settings } = useStore();
   const [filter, setFilter] = useState(NO_FILTER);
   const shown = useMemo(
@@ -67,11 +67,7 @@ function Tables() {
       initialNumToRender={7}
       ListHeaderComponent={<TableFilters filter={filter} onChange={setFilter} />}
       ListHeaderComponentStyle={styles.filters}
-      ListEmptyComponent={
-        <EmptyState title={common.noMatches}>
-          <Button label={common.clearFilters} onPress={() => setFilter(NO_FILTER)} />
-        </EmptyState>
-      }
+      ListEmptyComponent={<NoMatches onClear={() => setFilter(NO_FILTER)} />}
     />
   );
 }

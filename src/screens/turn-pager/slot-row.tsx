@@ -8,6 +8,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SIZE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Reasons } from './reasons';
@@ -69,12 +70,11 @@ export function SlotRow({ table, at, person, onPress }: Props) {
 
 function Occupant({ person }: Pick<Props, 'person'>) {
   const { common } = useStrings();
+  const largeText = useLargeText();
   return person ? (
-    <Row wraps style={styles.occupant}>
-      <Text variant="name" style={styles.name}>
-        {person.name}
-      </Text>
-      <Text variant="detail" color="muted">
+    <Row wraps={largeText} style={styles.occupant}>
+      <Text variant="name">{person.name}</Text>
+      <Text variant="detail" color="muted" style={styles.grade}>
         {common.grades[person.grade]}
       </Text>
     </Row>
@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.s,
   },
   fills: { flex: 1 },
-  name: { maxWidth: '100%' },
   occupant: { alignItems: 'baseline', rowGap: 0 },
+  grade: { flexShrink: 0 },
 });

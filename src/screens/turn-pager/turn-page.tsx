@@ -60,16 +60,20 @@ function TurnHeading({ table, turn, headingAction }: Props) {
   const rules = [...new Set(violations.map(({ rule }) => rule))];
 
   return (
-    <Row wraps style={styles.heading}>
-      <Text role="heading" variant="title">
-        {common.turn(turn.index)}
-      </Text>
-      {when ? <Text variant="strong">{when}</Text> : null}
-      {rules.map((rule) => (
-        <Badge key={rule} tone="problem" icon="problem" text={common.rules[rule]} />
-      ))}
-      {headingAction && <View style={styles.headingAction}>{headingAction}</View>}
-    </Row>
+    <View>
+      <Row style={styles.heading}>
+        <Row wraps fills accessible role="heading" style={styles.headingWords}>
+          <Text variant="title">{common.turn(turn.index)}</Text>
+          {when ? <Text variant="strong">{when}</Text> : null}
+        </Row>
+        {headingAction && <View style={styles.headingAction}>{headingAction}</View>}
+      </Row>
+      <Row wraps gap="xs">
+        {rules.map((rule) => (
+          <Badge key={rule} tone="problem" icon="problem" text={common.rules[rule]} />
+        ))}
+      </Row>
+    </View>
   );
 }
 
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     padding: SPACE.l,
     paddingTop: SPACE.xs,
   },
-  heading: { minHeight: SIZE.target, alignContent: 'center', columnGap: SPACE.m, rowGap: SPACE.xs },
-  headingAction: { marginLeft: 'auto', marginRight: -SPACE.m },
+  heading: { minHeight: SIZE.target },
+  headingWords: { columnGap: SPACE.m, rowGap: 0 },
+  headingAction: { marginRight: -SPACE.m },
 });

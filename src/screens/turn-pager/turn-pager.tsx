@@ -6,8 +6,9 @@ import {
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 import type { Turn } from '../../domain/table';
-import { SIZE, SPACE } from '../../ui/theme';
-import { useLargeText } from '../../ui/use-large-text';
+import { Divider } from '../../ui/divider';
+import { TextScale } from '../../ui/text-scale';
+import { SIZE, SPACE, TEXT_SCALE } from '../../ui/theme';
 import type { Paging } from './use-paging';
 
 /** The page in view, and one on either side. */
@@ -24,7 +25,6 @@ type Props = {
 
 export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }: Props) {
   const { width } = useWindowDimensions();
-  const largeText = useLargeText();
   const carousel = useRef<CarouselRef>(null);
   const pages = useMemo(() => [...turns], [turns]);
 
@@ -35,11 +35,12 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
     <>
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.header, { maxHeight: largeText ? '22%' : '35%' }]}
+        style={styles.header}
         contentContainerStyle={styles.headerContent}
       >
-        {header}
+        <TextScale most={TEXT_SCALE.bar}>{header}</TextScale>
       </ScrollView>
+      <Divider />
       <Carousel
         // When the number of turns changes, a new carousel starts at the turn in view.
         key={turns.length}
@@ -69,13 +70,14 @@ function leaveVerticalDrags(pan: CarouselPanGesture) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 0 },
+  header: { flexGrow: 0, maxHeight: '35%' },
   headerContent: {
     width: '100%',
     maxWidth: SIZE.content,
     alignSelf: 'center',
     paddingHorizontal: SPACE.l,
-    gap: SPACE.s,
+    paddingBottom: SPACE.s,
+    gap: SPACE.xs,
   },
   pages: { flex: 1 },
 });
