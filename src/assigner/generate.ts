@@ -13,7 +13,6 @@ import { shortenWaits } from './variety/shorten-waits';
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'unevenness'],
   patience: { effort: 1_000_000, rounds: 30 },
-  shakesPerDrift: 1,
 };
 
 function emptyTurns({ rules, turns }: RotationTable): Turn[] {

@@ -12,11 +12,9 @@ import { toTable } from './to-table';
 
 export type ReplanRequest = Readonly<{ fromTurn: number; newcomerIds?: readonly string[] }>;
 
-// Few exchanges are free of changes, so a re-plan leans on shakes.
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'owed', 'changes'],
   patience: { effort: 300_000, rounds: 10 },
-  shakesPerDrift: 4,
 };
 
 /** Puts everyone back where they were, as far as the rules allow. Any other place is a change. */

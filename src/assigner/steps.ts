@@ -1,5 +1,5 @@
 import { mayPlay } from '../domain/rules';
-import { hasRoom, type Board, type Musician, type Section, type Step } from './board';
+import { hasRoom, rowOf, type Board, type Musician, type Section, type Step } from './board';
 import { copyOf, isBetter, unevennessOf, type Cost } from './cost';
 
 /** Puts the musician in if they are out and out if they are in, so that it is its own undo. */
@@ -88,4 +88,10 @@ export function checkpoint({ lastStep, cost }: Board): Checkpoint {
 /** An equal table is kept: wandering among equals is how the search finds a way down. */
 export function undoIfWorse(board: Board, before: Checkpoint): void {
   if (isBetter(before.cost, board.cost)) returnTo(board, before.step);
+}
+
+export function clearBoard(board: Board): void {
+  for (const musician of board.musicians) {
+    for (const section of rowOf(musician)) leave(board, musician, section);
+  }
 }

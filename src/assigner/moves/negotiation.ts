@@ -1,9 +1,9 @@
-import { rowOf, surplusOf, type Board } from '../board';
+import { surplusOf, type Board } from '../board';
 import type { Work } from '../effort';
 import { chooseBestRow } from '../market/best-row';
 import { openMarket, type Bidder, type Job, type Market, type Opening } from '../market/market';
 import { shuffled } from '../random';
-import { changesFor, leave, tryToEnter } from '../steps';
+import { changesFor, clearBoard, tryToEnter } from '../steps';
 
 // Many forbidden pairs lock a tight table: no small move helps, as whole teams have to be redrawn.
 // So everyone picks a whole row, again and again, and may crowd a section or meet a partner.
@@ -88,9 +88,7 @@ export function* negotiate(board: Board, fairly: boolean): Work {
     }
     movePrices(market);
   }
-  for (const musician of board.musicians) {
-    for (const section of rowOf(musician)) leave(board, musician, section);
-  }
+  clearBoard(board);
   for (const { musician, openings } of shuffled(market.bidders, board.random)) {
     for (const { chosen } of openings) if (chosen) tryToEnter(board, musician, chosen.section);
     yield;

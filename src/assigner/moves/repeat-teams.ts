@@ -1,0 +1,26 @@
+import { hardestPace } from '../../domain/rules';
+import type { Board } from '../board';
+import type { Work } from '../effort';
+import { clearBoard, tryToEnter } from '../steps';
+
+/**
+ * The teams of one stint and its pause can always follow one another again. So this takes them from
+ * a random place and repeats them all through, which spreads what went well there to every turn.
+ */
+export function* repeatTeams(board: Board): Work {
+  const { sectionsIn, random } = board;
+  const { stint, pause } = hardestPace(board.rest);
+  const period = Math.min(stint + pause, sectionsIn.length);
+  const from = Math.floor(random() * (sectionsIn.length - period + 1));
+  const firstTeam = Math.floor(random() * period);
+  const teams = sectionsIn
+    .slice(from, from + period)
+    .map((sections) => new Map(sections.map(({ role, players }) => [role, [...players]])));
+
+  clearBoard(board);
+  for (const section of board.sections) {
+    const team = teams[(firstTeam + section.turn) % period];
+    for (const musician of team?.get(section.role) ?? []) tryToEnter(board, musician, section);
+    yield;
+  }
+}
