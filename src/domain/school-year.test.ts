@@ -1,5 +1,5 @@
 import { aMember } from '../../test/support/builders';
-import { moveUp, undoMoveUp, withGrade } from './school-year';
+import { moveUp, moveUpAgain, undoMoveUp, withGrade } from './school-year';
 
 const MARCH = new Date(2027, 2, 25);
 const APRIL = new Date(2027, 3, 8);
@@ -77,4 +77,11 @@ test("undo leaves last year's move", () => {
   const moved = moveUp([inGrade('E3')], NOBODY, APRIL);
 
   expect(gradesOf(undoMoveUp(moved, NEXT_MARCH))).toEqual(['E4']);
+});
+
+test('undo after a second move leaves the first', () => {
+  const once = moveUp([inGrade('E3'), aMember('Ben', { grade: 'E3' })], NOBODY, MARCH);
+  const twice = moveUpAgain(once, new Set(['Ben']), APRIL);
+
+  expect(gradesOf(undoMoveUp(twice, APRIL))).toEqual(['E4', 'E4']);
 });

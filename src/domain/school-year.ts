@@ -48,6 +48,15 @@ export function moveUp(
   );
 }
 
+/** For a group that caught up on last year in January. `undoMoveUp` then takes back this move only. */
+export function moveUpAgain(
+  members: readonly Member[],
+  stayingIds: ReadonlySet<string>,
+  now: Date,
+): readonly Member[] {
+  return moveUp(members.map(withoutMark), stayingIds, now);
+}
+
 /** Takes back this year's `moveUp`. It needs only the marks, so it works after a restart too. */
 export function undoMoveUp(members: readonly Member[], now: Date): readonly Member[] {
   return members.map((member) =>
@@ -59,7 +68,9 @@ export function undoMoveUp(members: readonly Member[], now: Date): readonly Memb
 
 /** A grade that is set in any other way loses the mark, so that `undoMoveUp` leaves it alone. */
 export function withGrade(member: Member, grade: Grade): Member {
-  if (grade === member.grade) return member;
-  const { movedUpFor: _mark, ...unmarked } = member;
-  return { ...unmarked, grade };
+  return grade === member.grade ? member : { ...withoutMark(member), grade };
+}
+
+function withoutMark({ movedUpFor: _mark, ...member }: Member): Member {
+  return member;
 }

@@ -2,7 +2,7 @@ import { ref } from 'valtio';
 import { MAX_MEMBERS } from '../domain/limits';
 import type { Member } from '../domain/member';
 import { newMember, withDetails, type MemberDetails } from '../domain/member-details';
-import { moveUp, undoMoveUp } from '../domain/school-year';
+import { moveUp, moveUpAgain, undoMoveUp } from '../domain/school-year';
 import type { App, Store } from './store';
 
 export function hasRoomForMember(store: Pick<Store, 'members'>): boolean {
@@ -30,6 +30,10 @@ export function deleteMember({ store }: App, id: string): void {
 
 export function startSchoolYear({ store, device }: App, stayingIds: ReadonlySet<string>): void {
   store.members = ref(moveUp(store.members, stayingIds, device.now()));
+}
+
+export function repeatSchoolYear({ store, device }: App, stayingIds: ReadonlySet<string>): void {
+  store.members = ref(moveUpAgain(store.members, stayingIds, device.now()));
 }
 
 export function undoSchoolYear({ store, device }: App): void {

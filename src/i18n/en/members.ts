@@ -51,8 +51,13 @@ export const members = {
 
     moved: (count: number, year: number) =>
       `${counted(count, 'member')} moved up for April ${year}`,
-    onceAYear: (nextYear: number) =>
-      `This is done once a year, so the next time is from January ${nextYear}. To correct one grade, open that member.`,
+    onceAYear: 'Once a year is enough. To correct one grade, open that member.',
+    again: 'Move up again',
+    confirmAgain: {
+      title: 'Move up a second time this year?',
+      message:
+        'That makes two grades in one year. Go on only if the first time caught up on last April. You will see the new grades before they change.',
+    },
     undoTitle: (count: number) => `Move ${counted(count, 'member')} back a grade?`,
   },
 };

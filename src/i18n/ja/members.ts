@@ -48,8 +48,13 @@ export const members: typeof en = {
     nobodyMessage: '学年が変わるのは、未就学から高3までのメンバーです。',
 
     moved: (count, year) => `${year}年度は${count}人が進級済みです`,
-    onceAYear: (nextYear) =>
-      `進級は年に1回で、次は${nextYear}年1月からできます。1人だけ直すときは、そのメンバーを開いてください。`,
+    onceAYear: '進級は年に1回です。1人だけ直すときは、そのメンバーを開いてください。',
+    again: 'もう一度進級させる',
+    confirmAgain: {
+      title: '今年2回目の進級をしますか？',
+      message:
+        '合わせて2学年上がります。前回の進級が昨年度の分だった場合だけ進んでください。新しい学年は次の画面で確認できます。',
+    },
     undoTitle: (count) => `${count}人を進級前の学年に戻しますか？`,
   },
 };

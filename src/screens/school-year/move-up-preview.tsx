@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { Member } from '../../domain/member';
 import { mustBeAskedAbout } from '../../domain/school-year';
-import { useApp } from '../../state/app-context';
-import { startSchoolYear } from '../../state/member-actions';
 import { Button } from '../../ui/button';
 import { Divider } from '../../ui/divider';
 import { List } from '../../ui/list';
@@ -11,9 +9,14 @@ import { Screen } from '../../ui/screen';
 import { useStrings } from '../../ui/use-strings';
 import { PreschoolerRow, PupilRow } from './rows';
 
+type Props = {
+  members: readonly Member[];
+  year: number;
+  onMoveUp(stayingIds: ReadonlySet<string>): void;
+};
+
 /** `members` are those who can move up. Nothing changes until the button is pressed. */
-export function MoveUpPreview({ members, year }: { members: readonly Member[]; year: number }) {
-  const app = useApp();
+export function MoveUpPreview({ members, year, onMoveUp }: Props) {
   const words = useStrings().members.schoolYear;
   const [movesUp, setMovesUp] = useState<ReadonlyMap<string, boolean>>(new Map());
   const answer = useCallback(
@@ -36,7 +39,7 @@ export function MoveUpPreview({ members, year }: { members: readonly Member[]; y
           kind="main"
           label={unanswered > 0 ? words.unanswered(unanswered) : words.moveUp(moving)}
           disabled={unanswered > 0 || moving === 0}
-          onPress={() => startSchoolYear(app, new Set(stayingIds))}
+          onPress={() => onMoveUp(new Set(stayingIds))}
         />
       }
     >

@@ -13,8 +13,10 @@ import { useDialogs } from '../../ui/use-dialogs';
 import { useStrings } from '../../ui/use-strings';
 import { MovedRow } from './rows';
 
+type Props = { members: readonly Member[]; year: number; onAgain(): void };
+
 /** Stands in for the preview for the rest of the year. `members` are those who moved up. */
-export function MovedUp({ members, year }: { members: readonly Member[]; year: number }) {
+export function MovedUp({ members, year, onAgain }: Props) {
   const app = useApp();
   const t = useStrings();
   const words = t.members.schoolYear;
@@ -25,6 +27,10 @@ export function MovedUp({ members, year }: { members: readonly Member[]; year: n
   async function undo() {
     const question = { title: words.undoTitle(members.length), action: t.common.undo };
     if (await confirm(question)) undoSchoolYear(app);
+  }
+
+  async function askToMoveAgain() {
+    if (await confirm({ ...words.confirmAgain, action: words.again })) onAgain();
   }
 
   return (
@@ -48,7 +54,9 @@ export function MovedUp({ members, year }: { members: readonly Member[]; year: n
         keyExtractor={(member) => member.id}
         initialNumToRender={14}
         ListHeaderComponent={
-          <Notice tone="success" title={summary} message={words.onceAYear(year + 1)} />
+          <Notice tone="success" title={summary} message={words.onceAYear}>
+            <Button kind="quiet" label={words.again} onPress={askToMoveAgain} />
+          </Notice>
         }
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => <MovedRow member={item} />}
