@@ -1,5 +1,6 @@
 import { GRADES } from './grades';
 import type { Person } from './member';
+import { remembered } from './remember';
 
 const KATAKANA_TO_HIRAGANA = 'ぁ'.charCodeAt(0) - 'ァ'.charCodeAt(0);
 
@@ -23,14 +24,19 @@ export function searchKey(text: string): string {
   );
 }
 
+const keysOf = remembered(({ name, reading = '' }: Person) => ({
+  name: searchKey(name),
+  reading: searchKey(reading),
+}));
+
 /** Those whose name or reading contains `query`. */
 export function searchPeople<T extends Person>(people: readonly T[], query: string): readonly T[] {
   const wanted = searchKey(query);
   if (wanted === '') return people;
-  return people.filter(
-    ({ name, reading = '' }) =>
-      searchKey(name).includes(wanted) || searchKey(reading).includes(wanted),
-  );
+  return people.filter((person) => {
+    const { name, reading } = keysOf(person);
+    return name.includes(wanted) || reading.includes(wanted);
+  });
 }
 
 /** The order of every list of people: by grade, then by reading, or by name where there is none. */

@@ -4,7 +4,9 @@ export function remembered<Value extends object, Result extends object>(
 ): (value: Value) => Result {
   const results = new WeakMap<Value, Result>();
   return (value) => {
-    const result = results.get(value) ?? compute(value);
+    const known = results.get(value);
+    if (known) return known;
+    const result = compute(value);
     results.set(value, result);
     return result;
   };

@@ -1,5 +1,6 @@
 import type { CalendarDay } from './calendar';
 import { compareText, searchKey } from './names';
+import { remembered } from './remember';
 import type { ListSort } from './settings';
 import type { RotationTable } from './table';
 
@@ -12,13 +13,18 @@ export type TableFilter = Readonly<{
 
 export const NO_FILTER: TableFilter = { query: '', from: null, to: null };
 
-type Entry = { table: RotationTable; title: string };
+type Entry = { table: RotationTable; title: string; changedAt: number };
 type Order = (a: Entry, b: Entry) => number;
+
+const entryOf = remembered((table: RotationTable): Entry => ({
+  table,
+  title: searchKey(table.title),
+  changedAt: Date.parse(table.updatedAt),
+}));
 
 const undatedLast: Order = (a, b) => Number(!a.table.eventDate) - Number(!b.table.eventDate);
 const earlierFirst: Order = (a, b) => compareText(a.table.eventDate ?? '', b.table.eventDate ?? '');
-const lastChangedFirst: Order = (a, b) =>
-  Date.parse(b.table.updatedAt) - Date.parse(a.table.updatedAt);
+const lastChangedFirst: Order = (a, b) => b.changedAt - a.changedAt;
 
 const ORDERS: Record<ListSort, Order> = {
   dateNew: (a, b) => undatedLast(a, b) || earlierFirst(b, a),
@@ -34,7 +40,7 @@ export function searchTables(
 ): RotationTable[] {
   const wanted = searchKey(filter.query);
   return tables
-    .map((table) => ({ table, title: searchKey(table.title) }))
+    .map(entryOf)
     .filter(({ table, title }) => title.includes(wanted) && isInRange(table.eventDate, filter))
     .sort((a, b) => ORDERS[sort](a, b) || lastChangedFirst(a, b))
     .map(({ table }) => table);

@@ -1,11 +1,14 @@
 import { peopleOf } from '../domain/line-up';
 import type { Member, Person } from '../domain/member';
+import { remembered } from '../domain/remember';
 import type { RotationTable } from '../domain/table';
 import type { Strings } from './strings';
 
+type People = readonly Person[];
+
 export type TableNames = {
   /** The table's people in list order, each under the name to show. */
-  people: readonly Person[];
+  people: People;
   nameOf(memberId: string): string;
 };
 
@@ -18,12 +21,20 @@ export function tableNames(
   members: readonly Member[],
   t: Strings,
 ): TableNames {
-  const listed = new Set(members.map((member) => member.id));
-  const people = peopleOf(table).map((person) =>
-    table.source === 'local' && !listed.has(person.id)
-      ? { ...person, name: t.common.removed(person.name) }
-      : person,
+  const people = peopleOf(table);
+  return rememberedNames(t)(table.source === 'local' ? members : people)(people);
+}
+
+/** Many parts of a screen ask. An edit leaves the answer the same object, so their rows stay drawn. */
+const rememberedNames = remembered((t: Strings) =>
+  remembered((listed: People) => remembered((people: People) => namesOf(people, listed, t))),
+);
+
+function namesOf(people: People, listed: People, t: Strings): TableNames {
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const marked = people.map((person) =>
+    listedIds.has(person.id) ? person : { ...person, name: t.common.removed(person.name) },
   );
-  const names = new Map(people.map(({ id, name }) => [id, name]));
-  return { people, nameOf: (memberId) => names.get(memberId) ?? '' };
+  const names = new Map(marked.map(({ id, name }) => [id, name]));
+  return { people: marked, nameOf: (memberId) => names.get(memberId) ?? '' };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { RotationTable } from '../domain/table';
 import { tableNames, type TableNames } from '../i18n/table-names';
 import { useStore } from '../state/app-context';
@@ -7,5 +6,5 @@ import { useStrings } from './use-strings';
 export function useTableNames(table: RotationTable): TableNames {
   const { members } = useStore();
   const t = useStrings();
-  return useMemo(() => tableNames(table, members, t), [table, members, t]);
+  return tableNames(table, members, t);
 }

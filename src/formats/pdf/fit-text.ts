@@ -55,6 +55,13 @@ function countLines(text: string, lineWidth: number): number {
   return lines;
 }
 
+/** A sheet tries each name in many layouts, and the patterns are slow. */
+const knownWidths = new Map<string, number>();
+
 function characterWidth(character: string): number {
-  return SAFETY * (WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH);
+  const known = knownWidths.get(character);
+  if (known) return known;
+  const width = SAFETY * (WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH);
+  knownWidths.set(character, width);
+  return width;
 }
