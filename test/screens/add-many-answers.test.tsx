@@ -31,6 +31,18 @@ test('of two rows with one name, the later can be used', async () => {
   expect(await confirmed(phone)).toEqual(['Aoi/E3/drum']);
 });
 
+test('a person listed under two roles can be given both', async () => {
+  const phone = await previewList(['Aoi E2 bell', 'Aoi E2 drum']);
+  await press('One person: Bell, Drum: Aoi, row 2');
+  expect(await confirmed(phone)).toEqual(['Aoi/E2/bell+drum']);
+});
+
+test('one tap says for every row which of two columns has the names', async () => {
+  const phone = await previewList(['Mary Lee,Ann Lee,E2,bell', 'Tom Ray,Ben Ray,E3,drum']);
+  await press("Which column has the members' names? Ann Lee");
+  expect(await confirmed(phone)).toEqual(['Ann Lee/E2/bell', 'Ben Ray/E3/drum']);
+});
+
 test('two people with one name are told apart by editing one', async () => {
   const phone = await previewList(['Aoi E2 bell', 'Aoi E3 drum']);
   await press('Edit: Aoi, row 2');
@@ -77,14 +89,14 @@ test("the second tap of a double tap doesn't answer the row's next question", as
 
 test('a skipped row is not added', async () => {
   const phone = await previewList(['Aoi E2 bell', 'Ben']);
-  await press('Skip: Ben, row 2');
+  await press('Leave out: Ben, row 2');
   expect(await confirmed(phone)).toEqual(['Aoi/E2/bell']);
 });
 
 test('a name that was taken for a title can be included', async () => {
-  await previewList(['林 祭', 'Aoi E2 bell']);
-  await press('Include: 林 祭, row 1');
-  expect(screen.getByLabelText('林 祭, Row 1, Needs an answer')).toBeOnTheScreen();
+  await previewList(['林 令和', 'Aoi E2 bell']);
+  await press('Include: 林 令和, row 1');
+  expect(screen.getByLabelText('林 令和, Row 1, Needs an answer')).toBeOnTheScreen();
 });
 
 test('Confirm asks before it leaves unanswered rows behind', async () => {

@@ -1,13 +1,25 @@
 import type { Grade } from '../grades';
-import type { Role } from '../roles';
-import type { Entry } from './entry';
+import { ROLES, type Role } from '../roles';
+import type { Entry, Naming } from './entry';
 import type { Step } from './plan';
 import type { Question } from './questions';
 import { gradesOf, SCHOOLS, type School } from './schools';
 
 export function answerName(entry: Entry, name: string): Entry {
-  const doubts = { ...entry.doubts, name: undefined };
+  const doubts = { ...entry.doubts, name: undefined, whichName: undefined };
   return { ...entry, name: name.trim(), doubts };
+}
+
+export function answerWhichName(entry: Entry, { name, reading }: Naming): Entry {
+  return { ...answerName(entry, name), reading };
+}
+
+/** The entries that get their name from this one of the columns that were in doubt. */
+export function answerNameColumn(steps: readonly Step[], position: number): Entry[] {
+  return steps.flatMap(({ entry }) => {
+    const naming = entry.doubts.whichName?.[position];
+    return naming?.name ? answerWhichName(entry, naming) : [];
+  });
 }
 
 export function answerGrade(entry: Entry, grade: Grade): Entry {
@@ -16,6 +28,12 @@ export function answerGrade(entry: Entry, grade: Grade): Entry {
 
 export function answerRoles(entry: Entry, roles: readonly Role[]): Entry {
   return { ...entry, roles, doubts: { ...entry.doubts, roles: undefined } };
+}
+
+/** A list arranged by role names a person once for each role. Null if the repeat adds none. */
+export function joinRepeated(first: Entry, repeat: Entry): Entry | null {
+  const roles = ROLES.filter((role) => first.roles.includes(role) || repeat.roles.includes(role));
+  return roles.length > first.roles.length ? { ...first, roles } : null;
 }
 
 export function asks(step: Step, kind: Question['kind']): boolean {

@@ -1,10 +1,14 @@
 import type { Grade } from '../grades';
 import type { Role } from '../roles';
 
+export type Naming = Readonly<{ name: string; reading: string }>;
+
 /** What a list says that the reader could not be sure of. Answering removes the doubt. */
 export type Doubts = Readonly<{
   /** The name looks garbled, or may be several people's. */
   name?: boolean;
+  /** What stands in each column that may hold the members' names. The entry's own name is blank. */
+  whichName?: readonly Naming[];
   /** `options` are the grades that the text could mean. There are none if it names no grade. */
   grade?: Readonly<{ text: string; options: readonly Grade[] }>;
   /** Words or marks that were not understood. */

@@ -2,11 +2,12 @@ import type { Grade } from '../grades';
 import { MAX_LENGTH } from '../limits';
 import type { Member } from '../member';
 import { lengthOf } from '../names';
-import type { Entry } from './entry';
+import type { Entry, Naming } from './entry';
 
 /** Something that the organiser has to settle before a row can be taken. */
 export type Question =
   | { kind: 'noName' | 'longName' | 'oddName' | 'longReading' | 'noGrade' | 'noRoles' | 'noRoom' }
+  | { kind: 'whichName'; options: readonly Naming[] }
   | { kind: 'repeated'; first: Entry }
   | { kind: 'unclearGrade'; text: string; options: readonly Grade[] }
   | { kind: 'unclearRoles'; text: string };
@@ -24,9 +25,17 @@ export function questionsAbout(entry: Entry, stored: Member | undefined): Questi
 
 function aboutName({ name, doubts }: Entry, stored: Member | undefined): Question | null {
   if (stored) return null;
+  const options = distinct(doubts.whichName ?? []);
+  if (options.length > 0) return { kind: 'whichName', options };
   if (name === '') return { kind: 'noName' };
   if (lengthOf(name) > MAX_LENGTH.name) return { kind: 'longName' };
   return doubts.name ? { kind: 'oddName' } : null;
+}
+
+/** An adult may stand in both the guardian's column and the member's, or in only one. */
+function distinct(namings: readonly Naming[]): Naming[] {
+  const names = namings.map(({ name }) => name);
+  return namings.filter(({ name }, i) => name !== '' && names.indexOf(name) === i);
 }
 
 function aboutReading({ reading }: Entry): Question | null {

@@ -1,6 +1,6 @@
 import { ROLES } from '../../domain/roles';
 import { guessFields } from './guess-fields';
-import { isNameField, readHeading, type Field } from './headings';
+import { isMarkField, isNameField, readHeading, type Field } from './headings';
 import { readMark } from './marks';
 import { columnOf, type Row } from './rows';
 import type { Section } from './sections';
@@ -10,6 +10,9 @@ export type Column = Readonly<{ index: number; heading: string; field: Field | n
 /** The columns that describe one person. */
 export type Layout = Readonly<{ columns: readonly Column[]; xMeans: 'yes' | 'no' | 'unclear' }>;
 
+/** What tells 名前（1人目） from 名前（2人目）. */
+const ORDINAL = /.人目の?|[\d０-９①-⑨()（）\s]/g;
+
 /** One layout for each list that stands side by side. None if the rows don't line up in columns. */
 export function layoutsOf({ headings, rows }: Section): Layout[] {
   const width = Math.max(headings.length, ...rows.map(({ cells }) => cells.length));
@@ -18,16 +21,20 @@ export function layoutsOf({ headings, rows }: Section): Layout[] {
     const heading = headings[index] ?? '';
     return { index, heading, field: readHeading(heading)?.field ?? null };
   });
-  return sideBySide(columns)
-    .map((list) => guessFields(preferExact(withOneReading(withoutRespondent(list))), rows))
-    .filter((list) => headings.length > 0 || list.some(({ field }) => isNameField(field)))
+  return sideBySide(withoutRespondent(columns))
+    .map(withOwnReading)
+    .map(preferExact)
+    .map(withoutLoneRole)
+    .map((list) => guessFields(list, rows))
+    .filter((list) => list.length > 0)
     .map((list) => ({ columns: list, xMeans: meaningOfX(list, rows) }));
 }
 
-/** A list laid out for printing starts again to the right, under the same headings. */
+/** A list for printing, or a form for siblings, starts again to the right under the same headings. */
 function sideBySide(columns: readonly Column[]): (readonly Column[])[] {
+  const wording = (column: Column | undefined) => column?.heading.replace(ORDINAL, '');
   const sameAs = (first: Column | undefined) =>
-    columns.filter(({ heading }) => heading === first?.heading).map(({ index }) => index);
+    columns.flatMap((column, i) => (wording(column) === wording(first) ? i : []));
   const names = sameAs(columns.find(({ field }) => isNameField(field)));
   const grades = sameAs(columns.find(({ field }) => field === 'grade'));
   // A second name with no second grade is a guardian's.
@@ -45,28 +52,49 @@ function withoutRespondent(columns: readonly Column[]): readonly Column[] {
   return columns.filter((column) => column !== respondent);
 }
 
-/** A guardian's name may have a ふりがな too. The member's is the one that follows their name. */
-function withOneReading(columns: readonly Column[]): readonly Column[] {
-  const own = columns.find(
-    ({ field }, i) => field === 'reading' && isNameField(columns[i - 1]?.field),
-  );
-  return own ? columns.filter((column) => column.field !== 'reading' || column === own) : columns;
+/** A guardian's name may have a ふりがな too. Each belongs to the name that it follows. */
+function withOwnReading(columns: readonly Column[]): readonly Column[] {
+  const before = (column: Column) => columns[columns.indexOf(column) - 1]?.field;
+  const readings = columns.filter(({ field }) => field === 'reading');
+  const own =
+    readings.find((column) => isNameField(before(column))) ??
+    readings.find((column) => before(column) !== 'otherPerson' || !isExact(column));
+  return setAside(columns, (column) => column.field === 'reading' && column !== own);
 }
 
-/** Beside a column headed 担当, one headed 担当地区 or 太鼓の経験 is about something else. */
+/**
+ * Beside a column headed 担当, one headed 担当地区 or 太鼓の経験 is about something else.
+ * Not so with names: beside お子様のお名前, a plain お名前 may be the parent's.
+ */
 function preferExact(columns: readonly Column[]): Column[] {
-  const exact = columns.filter(({ heading }) => readHeading(heading)?.exact);
-  const taken = new Set(
-    exact.flatMap(({ field }) => (field === 'roles' ? [field, ...ROLES] : [field])),
+  const taken = columns
+    .filter((column) => isExact(column) && column.field !== 'name')
+    .flatMap(({ field }) => (field === 'roles' ? [field, ...ROLES] : [field]));
+  return setAside(columns, (column) => taken.includes(column.field) && !isExact(column));
+}
+
+/** Columns of marks come as a set. A lone 太鼓の練習に来ますか only mentions a role. */
+function withoutLoneRole(columns: readonly Column[]): Column[] {
+  const roles = new Set(columns.map(({ field }) => field).filter(isMarkField));
+  return setAside(
+    columns,
+    (column) => roles.size === 1 && isMarkField(column.field) && !isExact(column),
   );
+}
+
+function isExact({ heading }: Column): boolean {
+  return Boolean(readHeading(heading)?.exact);
+}
+
+function setAside(columns: readonly Column[], isLookalike: (column: Column) => boolean): Column[] {
   return columns.map((column) =>
-    taken.has(column.field) && !exact.includes(column) ? { ...column, field: 'other' } : column,
+    isLookalike(column) ? { ...column, field: 'lookalike' } : column,
   );
 }
 
 /** Beside ○ an x means no. As the only mark under English headings, it is a tick. */
 function meaningOfX(columns: readonly Column[], rows: readonly Row[]): Layout['xMeans'] {
-  const marked = columns.filter(({ field }) => ROLES.some((role) => role === field));
+  const marked = columns.filter(({ field }) => isMarkField(field));
   const cells = marked.flatMap(({ index }) => columnOf(rows, index));
   if (cells.some((cell) => readMark(cell) === 'yes')) return 'no';
   return marked.every(({ heading }) => /^[ -~]+$/.test(heading)) ? 'yes' : 'unclear';

@@ -58,7 +58,8 @@ test('any input is refused with a cause, or gives members that can be stored', a
 test('every line that holds anything is listed under its own number', () => {
   const property = fc.property(lines, (text) => {
     const result = readRosterText(text.join('\n'));
-    fc.pre(result.ok);
+    const mayStackReadings = /ふりがな.*\n.*名/.test(text.join('\n'));
+    fc.pre(result.ok && !mayStackReadings);
     const written = text.flatMap((line, i) => (/[^\s,;、]/.test(line) ? i + 1 : []));
     expect(result.roster[0].entries.map(({ row }) => row)).toEqual(expect.arrayContaining(written));
   });

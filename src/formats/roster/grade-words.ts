@@ -60,6 +60,11 @@ export function isPlainlyGrade(text: string): boolean {
   );
 }
 
+/** 5 or 5年, which names no school. */
+export function isYearAlone(text: string): boolean {
+  return /^[\d０-９]+年?$/.test(text);
+}
+
 /** Like `possibleGrades`, for a column that holds no names. There 桜中2年 is short for 桜中学校2年. */
 export function gradesInColumn(text: string): Grade[] {
   const asWritten = possibleGrades(text);
@@ -69,9 +74,10 @@ export function gradesInColumn(text: string): Grade[] {
   );
 }
 
-/** Digits for kanji numerals, and 3年2組 for 3-2. */
+/** Digits for kanji numerals and for the katakana ニ typed in place of 二, and 3年2組 for 3-2. */
 function plainSpelling(key: string): string {
   return key
+    .replace(/([小中高学校])に(?=年|$)/, '$1二')
     .replace(/[一二三四五六](?=年|$)/, (digit) => String(KANJI_DIGITS.indexOf(digit) + 1))
     .replace(/\.0$/, '')
     .replace(/(\d)-(\d)$/, '$1年$2組')

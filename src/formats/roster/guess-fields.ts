@@ -1,20 +1,18 @@
-import { lengthOf } from '../../domain/names';
-import { ROLES } from '../../domain/roles';
 import type { Column } from './columns';
-import { isPlainlyGrade } from './grade-words';
-import { isNameField, isReadingField, type Field } from './headings';
+import { gradesInColumn, isPlainlyGrade, isYearAlone } from './grade-words';
+import { doubtRivalNames, guessName, guessReading } from './guess-names';
+import { isMarkField, isNameField, type Field } from './headings';
 import { splitLine } from './line-parts';
-import { couldBeName, isKana } from './name-words';
+import { couldBeName } from './name-words';
 import { isPlainlyRoles } from './role-words';
 import { columnOf, filled, type Row } from './rows';
+import { mostly, unknown, type Sampled } from './sampled';
 
 const SAMPLE_ROWS = 40;
-const LONGEST_NAME_HALF = 3;
+/** An age, or years of experience. */
+const COUNT_OF_YEARS = /^[\d０-９]+[年歳才]$/;
 
-/** A column with some of its cells, and what it is taken to hold so far. */
-type Sampled = { field: Field | null; readonly heading: string; readonly cells: readonly string[] };
-
-/** Tells from their cells what the columns with no known heading hold. */
+/** Tells from their cells what the columns with no known heading hold. None if it's no table. */
 export function guessFields(columns: readonly Column[], rows: readonly Row[]): Column[] {
   const sample = rows.filter(({ cells }) => filled(cells).length > 1).slice(0, SAMPLE_ROWS);
   const sampled = columns.map((column) => ({ ...column, cells: columnOf(sample, column.index) }));
@@ -22,27 +20,40 @@ export function guessFields(columns: readonly Column[], rows: readonly Row[]): C
   guessRoles(sampled);
   guessName(sampled);
   guessReading(sampled);
+  guessSchool(sampled);
   const headed = columns.some(({ heading }) => heading !== '');
   if (!headed && !linesUp(sampled)) return [];
+  doubtRivalNames(sampled);
   return sampled.map(({ index, heading, field }) => ({ index, heading, field }));
 }
 
-const unknown = (columns: readonly Sampled[]) => columns.filter(({ field }) => field === null);
-
-function mostly({ cells }: Sampled, test: (cell: string) => boolean): boolean {
-  return cells.filter(test).length > cells.length / 2;
+/** 5年 may be years of experience. It counts only under no heading, and for want of better. */
+function guessGrade(columns: readonly Sampled[]): void {
+  if (columns.some(({ field }) => field === 'grade')) return;
+  const candidates = unknown(columns).filter((column) => mostly(column, isPlainlyGrade));
+  const grade =
+    candidates.find((column) => !mostly(column, isYearAlone) && !column.cells.some(isSchool)) ??
+    candidates.find((column) => mostly(column, isYearAlone) && column.heading === '') ??
+    candidates.find((column) => !mostly(column, isYearAlone));
+  if (grade) grade.field = 'grade';
 }
 
-/** A second column of grade words, such as 中学生 beside 2年, tells the school. */
-function guessGrade(columns: readonly Sampled[]): void {
-  for (const column of unknown(columns).filter((other) => mostly(other, isPlainlyGrade))) {
-    column.field = columns.some(({ field }) => field === 'grade') ? 'school' : 'grade';
-  }
+/** 中学生 or 桜小, beside 2年. */
+function guessSchool(columns: readonly Sampled[]): void {
+  const school = unknown(columns).find(
+    (column) =>
+      column.cells.some(isSchool) && mostly(column, (cell) => gradesInColumn(cell).length > 0),
+  );
+  if (school) school.field = 'school';
+}
+
+function isSchool(cell: string): boolean {
+  return gradesInColumn(cell).length > 1 && !/[\d０-９年]/.test(cell);
 }
 
 /** Roles typed with commas and no quotes spill into columns that have no heading. */
 function guessRoles(columns: readonly Sampled[]): void {
-  const known = columns.some(({ field }) => ['roles', ...ROLES].some((role) => role === field));
+  const known = columns.some(({ field }) => field === 'roles' || isMarkField(field));
   columns.forEach((column, i) => {
     if (column.field !== null || (known && column.heading !== '')) return;
     const before = columns[i - 1];
@@ -52,67 +63,24 @@ function guessRoles(columns: readonly Sampled[]): void {
   });
 }
 
-function guessName(columns: readonly Sampled[]): void {
-  if (columns.some(({ field }) => isNameField(field))) return joinSplitName(columns);
-  // A lone column headed 氏名(ふりがな) holds both.
-  const candidates = columns.filter(
-    (column) => (column.field ?? 'reading') === 'reading' && mostly(column, couldBeName),
-  );
-  const [first = candidates[0], second] = candidates.filter((column) => !isCategory(column));
-  if (!first) return;
-  const readingFirst =
-    second === columns[columns.indexOf(first) + 1] && mostly(first, isKana) ? second : undefined;
-  const name = readingFirst && !mostly(readingFirst, isKana) ? readingFirst : first;
-  name.field = 'name';
-  joinSplitName(columns);
-}
-
-/** 山田 beside 太郎, under one merged heading or none. */
-function joinSplitName(columns: readonly Sampled[]): void {
-  const position = columns.findIndex(({ field }) => field === 'name');
-  const [name, next] = [columns[position], columns[position + 1]];
-  if (!name || next?.field !== null || next.heading !== '' || isCategory(next)) return;
-  if (mostly(name, isHalfAName) && mostly(next, isHalfAName) && !next.cells.every(isKana)) {
-    name.field = 'familyName';
-    next.field = 'givenName';
-  }
-}
-
-function isHalfAName(cell: string): boolean {
-  const short = lengthOf(cell) <= LONGEST_NAME_HALF || /^[A-ZÀ-Þ][a-zß-ÿ]+$/.test(cell);
-  return short && couldBeName(cell) && !/\s|\d/.test(cell);
-}
-
-/** A neighbourhood, a class or a team. */
-function isCategory(column: Sampled): boolean {
-  const repeats = new Set(column.cells).size < column.cells.length / 3;
-  return repeats || mostly(column, (cell) => /^[a-z]$|[町組班区]$/i.test(cell));
-}
-
-function guessReading(columns: readonly Sampled[]): void {
-  if (columns.some(({ field }) => isReadingField(field))) return;
-  const isReading = (column: Sampled | undefined): column is Sampled =>
-    column?.field === null && column.heading === '' && mostly(column, isKana);
-  const besideName = (i: number) => [i - 1, i + 1].some((j) => isNameField(columns[j]?.field));
-  const position = columns.findIndex((column, i) => isReading(column) && besideName(i));
-  const [reading, next] = [columns[position], columns[position + 1]];
-  if (!reading) return;
-  const inHalves = columns.some(({ field }) => field === 'givenName') && isReading(next);
-  reading.field = inHalves ? 'familyReading' : 'reading';
-  if (inHalves) next.field = 'givenReading';
-}
-
 /** A message with commas in it isn't a table: its grades and roles turn up in any column. */
 function linesUp(columns: readonly Sampled[]): boolean {
-  const isGradeField = (field: Field | null) => field === 'grade' || field === 'school';
-  const hasDetails = (cell: string) => splitLine(cell).some(({ kind }) => kind !== 'text');
-  const described = columns.some(({ field }) => field !== null && field !== 'name');
-  const strays = columns.some(({ field, cells }) =>
-    isNameField(field)
-      ? cells.some(hasDetails)
-      : !isGradeField(field) && cells.some(isPlainlyGrade),
-  );
-  const onlyNames = unknown(columns).some((column) => mostly(column, couldBeName));
-  const detailed = columns.some(({ field }) => isGradeField(field) || field === 'roles');
-  return described && !strays && (detailed || !onlyNames);
+  const has = (wanted: Field) => columns.some(({ field }) => field === wanted);
+  const names = columns.filter(({ field }) => isNameField(field));
+  if (names.length === 0 || names.some(({ cells }) => cells.some(saysMoreThanName))) return false;
+  if (columns.some(hasStrayGrade)) return false;
+  if (has('grade')) return true;
+  if (has('roles')) return !unknown(columns).some((column) => mostly(column, saysMoreThanName));
+  // With neither, further columns of names are further people.
+  const moreNames = unknown(columns).some((column) => mostly(column, couldBeName));
+  return !moreNames && (has('reading') || has('givenName'));
+}
+
+function saysMoreThanName(cell: string): boolean {
+  return splitLine(cell).some(({ kind }) => kind !== 'text');
+}
+
+function hasStrayGrade({ field, cells }: Sampled): boolean {
+  if (field === 'grade' || field === 'school') return false;
+  return cells.some((cell) => isPlainlyGrade(cell) && !COUNT_OF_YEARS.test(cell));
 }

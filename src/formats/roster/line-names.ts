@@ -1,10 +1,9 @@
 import { lengthOf } from '../../domain/names';
-import { isGarbled, isKana } from './name-words';
+import { isGarbled, isKana, LONGEST_NAME_HALF } from './name-words';
 
 /** Only after a kanji or a space: in たっくん it is part of the name. */
 const HONORIFIC = /(.[\u3400-\u9fff\s])(さん|くん|ちゃん|君|様)$/;
 const LATIN = /[a-z]/i;
-const LONGEST_NAME_HALF = 3;
 const LONGEST_KANA_GIVEN_NAME = 5;
 
 /** Tells "山田 太郎 やまだ たろう", a name and its reading, from "山田 さくら", a name. */
@@ -12,7 +11,11 @@ export function splitNameAndReading(text: string): { name: string; reading: stri
   const words = text.match(/\S+\s*/g) ?? [];
   const nameLength = words.length - countReadingWords(words.map((word) => word.trim()));
   const name = words.slice(0, nameLength).join('').trim();
-  return { name: name.replace(HONORIFIC, '$1').trim(), reading: words.slice(nameLength).join('') };
+  return { name: withoutHonorific(name), reading: words.slice(nameLength).join('') };
+}
+
+export function withoutHonorific(name: string): string {
+  return name.replace(HONORIFIC, '$1').trim();
 }
 
 function countReadingWords(words: readonly string[]): number {

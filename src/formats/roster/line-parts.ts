@@ -21,8 +21,12 @@ const LONGEST_PHRASE = 4;
 
 /** Splits a line as people type one, such as "1. 山田 太郎（小3）鉦と太鼓". */
 export function splitLine(line: string): Part[] {
-  const text = line.replace(EMOJI, ' ').replace(BULLET, '').replace(NUMBERING, '');
+  const text = withoutBullet(line.replace(EMOJI, ' '));
   return text.replace(SEPARATING_DOT, '$1、').split(PUNCTUATION).flatMap(splitPhrase);
+}
+
+export function withoutBullet(line: string): string {
+  return line.replace(BULLET, '').replace(NUMBERING, '');
 }
 
 function splitPhrase(phrase: string): Part[] {

@@ -118,6 +118,14 @@ test('a heading that is not understood ends the one before it', () => {
   expect(read('【鉦】', '山田太郎 小3', '【笛】', '髙橋花 中1')).toEqual([TARO, '4? noRoles']);
 });
 
+test("a line with the heading's bullet ends it", () => {
+  expect(read('■鉦', '山田太郎 小3', '■見守り', '髙橋花 中1')).toContain('4? noRoles');
+});
+
+test('a line that says nothing known, after a gap, ends a heading', () => {
+  expect(read('小3', '山田太郎 鉦', '', 'お手伝い', '髙橋花 太鼓')).toContain('5? noGrade');
+});
+
 test('roles typed as column headings are not given to everyone', () => {
   expect(read('氏名 学年 鉦 太鼓', '山田太郎 小3 ○')).toEqual(['2? noRoles']);
 });

@@ -1,5 +1,8 @@
 import { searchKey } from '../../domain/names';
 
+/** In characters: 長谷川, or 健太郎. */
+export const LONGEST_NAME_HALF = 3;
+
 const LETTER =
   /[a-zａ-ｚÀ-ÖØ-öø-\u1fffぁ-ゖァ-ヺｦ-ﾝ\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\ud840-\ud87f]/i;
 const KANA_ONLY = /^[ぁ-ゖァ-ヺｦ-ﾝ][ぁ-ゞァ-ヾｦ-ﾟ\s]*$/;
@@ -7,12 +10,15 @@ const KANA_ONLY = /^[ぁ-ゖァ-ヺｦ-ﾝ][ぁ-ゞァ-ヾｦ-ﾟ\s]*$/;
 /** Excel writes "?" for a kanji that Shift_JIS lacks, and #NAME? for a formula that failed. */
 const GARBLED = /\ufffd|\?[^ -~]|[^ -~] ?\?|^\?+$|^#[A-Z/0]+[!?]?$/;
 
+/** 山田 太郎、次郎. The dot of ジョン・スミス follows katakana, and isn't meant. */
+const SEVERAL = /[ぁ-ゖ\u3400-\u9fff]\s?[、・&＆/／]/;
+
 // The patterns below match a search key: lower case, half-width, in hiragana and without spaces.
 
 const GENDER = /^([男女](子|性|の子)?|(fe)?male|boy|girl)$/;
 const CONTACT_OR_DATE = /\d[-/:.]\d|\d{4}|\d[月日]|.@.|https?:/;
 const TITLE =
-  /名簿|一覧|りすと$|めんばー|参加者|年度|令和|囃子|保存会|町内会|自治会|子(ど?も|供)会|当番表|祭り?$|お祭|roster|members|participants|festival|(member|name|player)list|^listof/;
+  /名簿|一覧|りすと$|めんばー|参加者|年度|令和|囃子|保存会|町内会|自治会|子(ど?も|供)会|当番表|祭[り礼]|[お春夏秋大例本宵]祭|roster|members|participants|festival|(member|name|player)list|^listof/;
 const FOOTER =
   /^(以上|(合|小|総)?計($|[\d:(])|合計|人数|備考|注[:)意記]|[※#`]|\/\/|(sub|grand)?total|notes?:|page\d|end$|sep=)|\d[名人]|作成|更新|現在|連絡先|問い?合|updated|exported|generated|printed/;
 const SENTENCE =
@@ -30,6 +36,10 @@ export function isGarbled(name: string): boolean {
   return GARBLED.test(name);
 }
 
+export function isSeveralNames(text: string): boolean {
+  return SEVERAL.test(text);
+}
+
 /** What lists often give beside a name, and the app doesn't keep. */
 export function isOtherDetail(text: string): boolean {
   const key = searchKey(text);
@@ -40,6 +50,10 @@ export function isOtherDetail(text: string): boolean {
 export function isRemark(text: string): boolean {
   const key = searchKey(text);
   return TITLE.test(key) || FOOTER.test(key) || SENTENCE.test(key);
+}
+
+export function isFooter(text: string): boolean {
+  return FOOTER.test(searchKey(text));
 }
 
 export function couldBeName(text: string): boolean {

@@ -5,8 +5,10 @@ import { splitLine } from './line-parts';
 import { isRemark } from './name-words';
 import { readCells } from './read-cells';
 import { readLine } from './read-line';
+import { withRolesRejoined } from './role-cells';
 import { filled, type Row } from './rows';
 import { splitSections } from './sections';
+import { withReadingsBesideNames } from './stacked-readings';
 
 /** A row holds people, or says something about a group of them, or neither. */
 type RowRead = {
@@ -24,7 +26,8 @@ const SET_APART = /^[【[［<＜《〈■□◆◇●○◎▼★☆]|[:：]$/;
 
 /** At least one entry for every row, so that none is dropped unseen. */
 export function readEntries(rows: readonly Row[], sheet: string): Entry[] {
-  const read = splitSections(rows).flatMap((section): RowRead[] => {
+  const sections = splitSections(withReadingsBesideNames(rows)).map(withRolesRejoined);
+  const read = sections.flatMap((section): RowRead[] => {
     const layouts = layoutsOf(section);
     return [
       ...section.headingRows.map((row) => ({ row, people: [], isHeading: true })),
@@ -91,6 +94,7 @@ function dropTitles(read: readonly RowRead[]): void {
  */
 function applyGroups(read: readonly RowRead[]): void {
   let current: Group | undefined;
+  let heading: RowRead | undefined;
   let above: RowRead | undefined;
   for (const [i, next] of read.entries()) {
     const previous = read[i - 1];
@@ -98,14 +102,25 @@ function applyGroups(read: readonly RowRead[]): void {
     if (group && above && !current && !setApart && previous && adjoin(previous, next)) {
       above.people = allWithin(above.people, group);
     } else if (people.length > 0) {
+      if (heading && above && mayHeadAnother(next, heading, above)) current = undefined;
       next.people = allWithin(people, current);
       above = next;
     } else if (!isHeading) {
       // A plain "鉦 太鼓 大太鼓" heads columns, and doesn't say that everyone plays all three.
       current = group && (setApart || group.roles.length < 2) ? group : undefined;
+      heading = next;
       above = undefined;
     }
   }
+}
+
+/** ■見守り reads as a name. After a gap, or with the bullet of ■鉦, it may start another group. */
+function mayHeadAnother(line: RowRead, heading: RowRead, above: RowRead): boolean {
+  if (line.people.some(isDescribed)) return false;
+  const bulletOf = ({ row }: RowRead) => SET_APART.exec(row.cells.join(''))?.[0];
+  return (
+    !adjoin(above, line) || (bulletOf(line) !== undefined && bulletOf(line) === bulletOf(heading))
+  );
 }
 
 function adjoin(upper: RowRead, lower: RowRead): boolean {

@@ -60,6 +60,7 @@ test.each([
   ['headings alone', () => Buffer.from('氏名,学年'), 'noNames'],
   ['a picture', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'notAList'],
   ['bytes that pass for UTF-16', () => Buffer.from('feff4e00dc004e8c', 'hex'), 'notAList'],
+  ['a few bytes that pass for one name', () => Buffer.from('4a58b791df6a', 'hex'), 'noNames'],
   ['a PDF', () => Buffer.from('%PDF-1.7'), 'notAList'],
   ["the app's own file", () => Buffer.from('\uFEFF{"kind":"table"}'), 'notAList'],
   ['an .xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'oldWorkbook'],

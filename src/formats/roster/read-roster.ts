@@ -1,8 +1,9 @@
 import Encoding from 'encoding-japanese';
 import type { Entry } from '../../domain/roster/entry';
 import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS, type RosterRefusal } from '../../domain/roster/refusal';
+import { asTyped, splitOwnCsv } from './own-csv';
 import { isDescribed, readEntries } from './read-entries';
-import { toRows, type Row } from './rows';
+import { toRows, type Grid, type Row } from './rows';
 import { splitText } from './split-text';
 import { readWorkbook, type Sheet } from './workbook';
 
@@ -20,8 +21,10 @@ const LONGEST_ROW = 5000;
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls, or an .xlsx with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
-/** Control codes, or the halves of characters that binary data gives when it is read as UTF-16. */
-const NOT_TEXT = /[\u0000-\u0008\u001b\p{Cs}]/u;
+/** Control codes, half a character, or a UTF-16 line end with its two bytes the wrong way round. */
+const NOT_TEXT = /[\u0000-\u0008\u000e-\u0019\u001b-\u001f\u007f\p{Cs}\u0a00]/u;
+/** Letters that a name is written in, and no stray signs. */
+const ONLY_WORDS = /^[\p{L}\p{M}\s.,'’・-]{2,}$/u;
 const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
 
 export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
@@ -32,7 +35,10 @@ export async function readRosterFile(bytes: Uint8Array): Promise<RosterResult> {
   if (bytes.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
   if (startsWith(COMPOUND_FILE)) return refuse('oldWorkbook');
   if (!startsWith(ZIP)) {
-    return readRosterText(Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }));
+    const read = readRosterText(
+      Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }),
+    );
+    return read.ok && isScrap(read.roster[0]) ? refuse('noNames') : read;
   }
   return readWorkbook(bytes).then(
     (sheets) => (sheets ? readSheets(sheets) : refuse('tooLarge')),
@@ -42,8 +48,24 @@ export async function readRosterFile(bytes: Uint8Array): Promise<RosterResult> {
 
 export function readRosterText(text: string): RosterResult {
   if (text.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
+  const own = splitOwnCsv(text);
+  if (own) return readOwnCsv(own);
   if (NOT_TEXT.test(text) || JSON_PDF_OR_MARKUP.test(text)) return refuse('notAList');
   return readSheets([{ name: '', grid: splitText(text) }]);
+}
+
+/** Any few bytes read as a name. A file must give a grade or a role, or else more than one name. */
+function isScrap({ entries }: RosterList): boolean {
+  return (
+    !entries.some(isDescribed) && entries.filter(({ name }) => ONLY_WORDS.test(name)).length < 2
+  );
+}
+
+function readOwnCsv(grid: Grid): RosterResult {
+  const read = readSheets([{ name: '', grid }]);
+  if (!read.ok) return read;
+  const entries = read.roster[0].entries.map((entry) => asTyped(entry, grid));
+  return { ok: true, roster: [{ sheet: '', entries }] };
 }
 
 function readSheets(sheets: readonly Sheet[]): RosterResult {

@@ -5,9 +5,9 @@ import { ROLES, type Role } from '../../domain/roles';
 
 const SPELLINGS: Record<Role, RegExp> = {
   bell: /(摺り?|すり|当た?り|あたり)?(鉦鼓?|鐘|[かが]ね)|ちゃんちき|こんちき|べる|bells?|gong|(atari|suri)?[kg]ane/g,
-  drum: /(小|こ|和|(附け?|付け?)?締め?|〆|しめ)?(太鼓|[ただ]いこ)(\(小\))?|締め?|(small|shime|ko)?-?(drum(mer|s)?|[td]aiko)|shime/g,
+  drum: /(小|こ|和|(附け?|付け?)?締め?|〆|しめ)?(太鼓|[ただ]いこ)(\(小\)|小$)?|(附け?|付け?)?締め?|(small|shime|ko)?-?(drum(mer|s)?|[td]aiko)|shime/g,
   largeDrum:
-    /(大|おお)(太鼓|[ただ]いこ)|太鼓\(大\)|大胴|おおどう?|(large|big|bass)[-_]?(drums?|taiko)|(oo?|ō)-?[td]aiko/g,
+    /(大|おお|長胴)(太鼓|[ただ]いこ)|太鼓(\(大\)|大$)|大胴|おおどう?|(large|big|bass)[-_]?(drums?|taiko)|(oo?|ō)-?[td]aiko/g,
 };
 
 /** 大太鼓 contains 太鼓, so the scarcer role's words are taken out first. */

@@ -1,7 +1,8 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import type { Grid } from './rows';
 
-export type Sheet = Readonly<{ name: string; grid: readonly (readonly string[])[] }>;
+export type Sheet = Readonly<{ name: string; grid: Grid }>;
 
 const MAX_UNPACKED_BYTES = 20_000_000;
 

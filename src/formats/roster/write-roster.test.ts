@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { aMember, LONG_AGO } from '../../../test/support/builders';
-import { entriesIn } from '../../../test/support/roster-reading';
+import { entriesIn, read } from '../../../test/support/roster-reading';
 import { GRADES } from '../../domain/grades';
 import { nameKey, sortPeople } from '../../domain/names';
 import { ROLES } from '../../domain/roles';
@@ -11,8 +11,8 @@ import { readRosterFile } from './read-roster';
 import { writeRoster } from './write-roster';
 
 const AWKWARD = [
-  ...`=+-@'",;|、，＝ 　#(){<ｱあ山髙𠮷😀aé1`,
-  ...['名前', 'Name', '小3', '鉦', '合計', '以上', '(2)', '(あ)', '例'],
+  ...`=+-@'",;|、，＝ 　#(){<ｱあ山髙𠮷😀aé1?〃\t\u00a0\u200b\u2028`,
+  ...['名前', 'Name', '小3', '鉦', '合計', '以上', '(2)', '(あ)', '例', '同上', '#N/A'],
 ];
 const texts = fc
   .string({ unit: fc.constantFrom(...AWKWARD), maxLength: 6 })
@@ -39,8 +39,8 @@ async function readBack(written, language) {
 test('read into an empty list, the CSV gives the same members', async () => {
   const property = fc.asyncProperty(members, languages, async (written, language) => {
     const plan = planRoster(await readBack(written, language), []);
-    const read = applyPlan([], plan, LONG_AGO, () => crypto.randomUUID());
-    expect(read.map(toListed)).toEqual(sortPeople(written).map(toListed));
+    const added = applyPlan([], plan, LONG_AGO, () => crypto.randomUUID());
+    expect(added.map(toListed)).toEqual(sortPeople(written).map(toListed));
   });
   await fc.assert(property, RUNS);
 });
@@ -51,6 +51,10 @@ test('read back where it came from, the CSV changes nobody', async () => {
     expect(countSteps(plan, 'unchanged')).toBe(written.length);
   });
   await fc.assert(property, RUNS);
+});
+
+test('a kanji lost when Excel saved the CSV as Shift_JIS is still asked about', () => {
+  expect(read('名前,ふりがな,学年,担当,休会中\r', '??田,,小5,鉦,')).toEqual(['2? oddName']);
 });
 
 test('the CSV is in the words of the app, and has no notes', () => {

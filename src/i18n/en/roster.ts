@@ -24,7 +24,7 @@ export const roster = {
     chooseFile: 'Choose a file',
     fileKinds: 'Excel (.xlsx), CSV or TSV',
     paste: 'Or paste a list',
-    example: 'Aoi Tanaka  E3  bell\nRen Sato  J1  drum, large drum',
+    example: 'e.g.\nAoi Tanaka  E3  bell\nRen Sato  J1  drum, large drum',
     pasteHint: 'Copy it from a spreadsheet or a chat. Names alone will do.',
     check: 'Check the list',
     refused: "This list can't be read",
@@ -34,8 +34,7 @@ export const roster = {
     oldWorkbook:
       'It is an old Excel file (.xls) or has a password. Save it as .xlsx or CSV, with no password.',
     damaged: "The file is damaged, or isn't an Excel workbook. Save it again as .xlsx or CSV.",
-    notAList:
-      "It isn't a spreadsheet or text. To open a table or a backup, use “Open a file” in Settings.",
+    notAList: `It isn't a spreadsheet or text. To open a table or a backup, use "Open a file" in Settings.`,
     noNames: 'No names were found in it. Put each person on a line of their own.',
     unreadable: "The file couldn't be opened. Save it on this phone and choose it again.",
   } satisfies Record<RosterRefusal, string>,
@@ -62,22 +61,28 @@ export const roster = {
     longReading: `Shorten the reading to ${MAX_LENGTH.reading} characters.`,
     noGrade: 'Choose a grade.',
     noRoles: 'Choose at least one role.',
-    noRoom: `This phone holds up to ${MAX_MEMBERS} members. Skip this row, or delete a member first.`,
+    noRoom: `This phone holds up to ${MAX_MEMBERS} members. Leave this row out, or delete a member first.`,
   },
   repeated: (row: number) =>
-    `Row ${row} has the same name. Skip one, or change the name if they are two people.`,
-  unclearGrade: (text: string) => `Which grade is “${text}”?`,
-  unclearRoles: (text: string) => `Which roles does “${text}” mean?`,
+    `Row ${row} has the same name. Leave one out, or change the name if they are two people.`,
+  whichName: (names: readonly string[]) => `Is the member's name "${names.join('" or "')}"?`,
+  unclearGrade: (text: string) => `Which grade is "${text}"?`,
+  unclearRoles: (text: string) => `Which roles does "${text}" mean?`,
 
   answers: {
     nameIsRight: 'The name is right',
     only: (roles: string) => `Just ${roles}`,
+    onePerson: (roles: string) => `One person: ${roles}`,
     useThisRow: 'Use this row',
     edit: 'Edit',
-    skip: 'Skip',
-    skipRow: 'Skip this row',
+    skip: 'Leave out',
+    skipRow: 'Leave this row out',
     include: 'Include',
     spoken: (answer: string, name: string, row: number) => `${answer}: ${name}, row ${row}`,
+  },
+  nameColumn: {
+    question: "Which column has the members' names?",
+    hint: 'Tap the name of a member, and every row is read from that column.',
   },
   school: {
     question: (count: number) => `The school isn't given in ${counted(count, 'row')}`,

@@ -12,7 +12,7 @@ export const roster: typeof en = {
     chooseFile: 'ファイルを選ぶ',
     fileKinds: 'Excel（.xlsx）・CSV・TSV',
     paste: 'または名簿を貼り付け',
-    example: '田中 葵　小3　鉦\n佐藤 蓮　中1　太鼓・大太鼓',
+    example: '例：\n田中 葵　小3　鉦\n佐藤 蓮　中1　太鼓・大太鼓',
     pasteHint: 'ExcelやLINEからコピーして貼り付けてください。名前だけでもかまいません。',
     check: '内容を確認',
     refused: 'この名簿は読み込めません',
@@ -29,7 +29,7 @@ export const roster: typeof en = {
     unreadable: 'ファイルを開けませんでした。端末に保存してから、もう一度選んでください。',
   },
 
-  steps: { ask: '要確認', add: '追加', update: '更新', unchanged: '変更なし', leftOut: '対象外' },
+  steps: { ask: '要確認', add: '追加', update: '更新', unchanged: '変更なし', leftOut: '除外' },
   tally: (step, count) => `${step} ${count}件`,
   row: (row) => `${row}行目`,
   unnamed: '（名前なし）',
@@ -49,18 +49,24 @@ export const roster: typeof en = {
   },
   repeated: (row) =>
     `${row}行目と同じ名前です。どちらかを除外するか、別の人なら名前を変えてください。`,
+  whichName: (names) => `メンバーの名前は「${names.join('」ですか、「')}」ですか？`,
   unclearGrade: (text) => `「${text}」はどの学年ですか？`,
   unclearRoles: (text) => `「${text}」はどの担当ですか？`,
 
   answers: {
     nameIsRight: 'この名前で合っている',
     only: (roles) => `${roles}のみ`,
+    onePerson: (roles) => `1人にまとめる（${roles}）`,
     useThisRow: 'この行を使う',
-    edit: '修正',
-    skip: '除外',
+    edit: '修正する',
+    skip: '除外する',
     skipRow: 'この行を除外',
     include: '取り込む',
     spoken: (answer, name, row) => `${answer}：${name}、${row}行目`,
+  },
+  nameColumn: {
+    question: 'メンバーの名前はどの列ですか？',
+    hint: '名前を選ぶと、ほかの行も同じ列から読み取ります。',
   },
   school: {
     question: (count) => `小・中・高のわからない学年が${count}件あります`,

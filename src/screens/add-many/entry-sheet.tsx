@@ -27,7 +27,7 @@ export function EntrySheet({ step, onChange, onClose }: Props) {
   }
 
   function accept() {
-    const named = answerName(entry, entry.name);
+    const named = entry.name === '' ? entry : answerName(entry, entry.name);
     onChange(entry.roles.length > 0 ? answerRoles(named, entry.roles) : named);
     onClose();
   }
@@ -53,7 +53,7 @@ export function EntrySheet({ step, onChange, onClose }: Props) {
       </Text>
       <TextField
         label={fields.name}
-        error={errorFor('noName', 'longName', 'oddName', 'repeated', 'noRoom')}
+        error={errorFor('noName', 'whichName', 'longName', 'oddName', 'repeated', 'noRoom')}
         defaultValue={entry.name}
         onChangeText={(name) => onChange(answerName(entry, name))}
       />

@@ -16,6 +16,7 @@ import { BulkAnswers } from './bulk-answers';
 import { ConfirmButton } from './confirm-button';
 import { EntrySheet } from './entry-sheet';
 import { FillSheet } from './fill-sheet';
+import { NameChoice } from './name-choice';
 import { SheetChoice } from './sheet-choice';
 import { StepBadge } from './step-badge';
 import { StepCard } from './step-card';
@@ -55,6 +56,7 @@ export function Preview({ roster, onStartOver, onDone }: Props) {
           <Column gap="m" style={styles.header}>
             <Summary steps={steps} />
             <SheetChoice roster={roster} chosen={sheets} onToggle={toggleSheet} />
+            <NameChoice steps={steps} onChange={change} />
             <BulkAnswers gaps={gaps} onChange={change} onFill={() => setFilling(true)} />
           </Column>
         }

@@ -1,4 +1,10 @@
-import { answerGrade, answerName, answerRoles } from '../../domain/roster/answers';
+import {
+  answerGrade,
+  answerName,
+  answerRoles,
+  answerWhichName,
+  joinRepeated,
+} from '../../domain/roster/answers';
 import type { Entry } from '../../domain/roster/entry';
 import type { Question } from '../../domain/roster/questions';
 import { describeQuestion } from '../../i18n/roster-question';
@@ -21,7 +27,7 @@ type Props = {
   onEdit(): void;
 };
 
-/** Each question with the answers that take one tap, then Skip and Edit. */
+/** Each question with the answers that take one tap, then Edit and Leave out. */
 export function Questions({ entry, questions, onChange, onEdit }: Props) {
   const t = useStrings();
   const { run } = useOneAtATime();
@@ -79,13 +85,18 @@ export function Questions({ entry, questions, onChange, onEdit }: Props) {
 }
 
 function answersTo(question: Question, entry: Entry, t: Strings) {
-  const { nameIsRight, only, useThisRow } = t.roster.answers;
+  const { nameIsRight, only } = t.roster.answers;
   const { name, roles } = entry;
   switch (question.kind) {
     case 'oddName':
       return [{ label: nameIsRight, changed: [answerName(entry, name)] }];
+    case 'whichName':
+      return question.options.map((naming) => ({
+        label: naming.name,
+        changed: [answerWhichName(entry, naming)],
+      }));
     case 'repeated':
-      return [{ label: useThisRow, changed: [{ ...question.first, leftOut: true }] }];
+      return answersToRepeat(question.first, entry, t);
     case 'unclearGrade':
       return question.options.map((grade) => ({
         label: t.common.grades[grade],
@@ -97,4 +108,13 @@ function answersTo(question: Question, entry: Entry, t: Strings) {
     default:
       return [];
   }
+}
+
+function answersToRepeat(first: Entry, entry: Entry, t: Strings) {
+  const { useThisRow, onePerson } = t.roster.answers;
+  const replace = { label: useThisRow, changed: [{ ...first, leftOut: true }] };
+  const joined = joinRepeated(first, entry);
+  if (!joined) return [replace];
+  const label = onePerson(roleList(joined.roles, t));
+  return [{ label, changed: [joined, { ...entry, leftOut: true }] }, replace];
 }

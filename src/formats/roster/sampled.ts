@@ -1,0 +1,17 @@
+import type { Field } from './headings';
+
+/** A column with some of its filled cells, and what it is taken to hold so far. */
+export type Sampled = {
+  field: Field | null;
+  readonly index: number;
+  readonly heading: string;
+  readonly cells: readonly string[];
+};
+
+export function unknown(columns: readonly Sampled[]): Sampled[] {
+  return columns.filter(({ field }) => field === null);
+}
+
+export function mostly({ cells }: Sampled, test: (cell: string) => boolean): boolean {
+  return cells.filter(test).length > cells.length / 2;
+}
