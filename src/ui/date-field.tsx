@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { calendarDayOf, localDate, timeOfDayOf } from '../domain/calendar';
@@ -24,6 +25,9 @@ export function DateField({ mode, value, onChange, ...words }: Props) {
   const { colors, scheme } = useTheme();
   const { common, language } = useStrings();
   const [openAt, setOpenAt] = useState<Date | null>(null);
+  // A tapped file can bring the Import sheet to the front while the picker is open.
+  const isInFront = useIsFocused();
+  if (openAt && !isInFront) setOpenAt(null);
   const shown = value && mode === 'date' ? common.day(value) : (value ?? common.notSet);
 
   function valueAsDate(): Date {

@@ -5,6 +5,7 @@ import { ListRow } from './list-row';
 import { SheetHeading } from './sheet';
 import { TextScale } from './text-scale';
 import { RADIUS, SPACE } from './theme';
+import { useCanPresent } from './use-can-present';
 import { useTheme } from './use-theme';
 
 export type MenuItem = { icon: IconName; title: string; detail?: string; onPress(): unknown };
@@ -15,6 +16,7 @@ type Props = { title: string; items: readonly MenuItem[]; onClose(): void };
 export function Menu({ title, items, onClose }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  if (!useCanPresent()) return null;
 
   function choose(item: MenuItem) {
     onClose();

@@ -7,6 +7,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import { TextScale } from './text-scale';
 import { SPACE, TEXT_SCALE } from './theme';
+import { useCanPresent } from './use-can-present';
 import { useStrings } from './use-strings';
 import { useTheme } from './use-theme';
 
@@ -18,6 +19,7 @@ export function Sheet({ title, onClose, ...frame }: HeadingProps & FrameProps) {
   const insets = useSafeAreaInsets();
   // A page sheet starts below the status bar on iOS, and fills the display on Android.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
+  if (!useCanPresent()) return null;
 
   return (
     <Modal presentationStyle="pageSheet" animationType="slide" onRequestClose={onClose}>
