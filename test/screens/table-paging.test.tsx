@@ -18,6 +18,22 @@ describe('moving between turns', () => {
     expect(screen.getByText('Turn 2 / 5')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['a gentle flick to the left', -60, -500, 'Turn 4 / 5'],
+    ['a gentle flick to the right', 60, 500, 'Turn 2 / 5'],
+    ['a long, hard flick', -600, -6000, 'Turn 4 / 5'],
+  ])('turns one page after %s', async (_flick, distance, velocity, position) => {
+    await openTable(withTurns(5), '?turn=2');
+    await dragPageBy(distance, velocity);
+    expect(screen.getByText(position)).toBeOnTheScreen();
+  });
+
+  it('stays after a drag that is flicked back', async () => {
+    await openTable(withTurns(5), '?turn=2');
+    await dragPageBy(-100, 500);
+    expect(screen.getByText('Turn 3 / 5')).toBeOnTheScreen();
+  });
+
   it('follows a hard flick onto the first turn', async () => {
     await openTable(withTurns(5), '?turn=1');
     await dragPageBy(700, 6000);

@@ -1,14 +1,11 @@
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { Turn } from '../../domain/table';
 import { Divider } from '../../ui/divider';
 import { TextScale } from '../../ui/text-scale';
 import { SIZE, SPACE, TEXT_SCALE } from '../../ui/theme';
+import { usePageGesture } from './use-page-gesture';
 import type { Paging } from './use-paging';
 
 /** The page in view, and one on either side. */
@@ -26,6 +23,7 @@ type Props = {
 export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }: Props) {
   const { width } = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
+  const configureGesture = usePageGesture(carousel, width);
   const pages = useMemo(() => [...turns], [turns]);
 
   // Without an animation, the page keeps up with a dragged slider and with quick taps.
@@ -52,21 +50,16 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
         itemSize={width}
         // In the default mode, a long, slow drag springs back.
         snapMode="nearest"
-        snapMomentum={0.1}
+        snapMomentum={0}
         // A flick that bounces off the first or last page would never be reported.
         overscrollEnabled={false}
         animation={SNAP}
-        onConfigurePanGesture={leaveVerticalDrags}
+        onConfigurePanGesture={configureGesture}
         onSnapToItem={goTo}
         style={styles.pages}
       />
     </>
   );
-}
-
-function leaveVerticalDrags(pan: CarouselPanGesture) {
-  pan.activeOffsetX([-SPACE.m, SPACE.m]).failOffsetY([-SPACE.l, SPACE.l]);
-  pan.config.touchAction = 'pan-y';
 }
 
 const styles = StyleSheet.create({
