@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { adjustable } from '../../ui/adjustable';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
@@ -31,19 +31,20 @@ export function PagerControls({ count, paging: { turn, goTo } }: Props) {
           {words.position(turn, count)}
         </Text>
         {/* The system's slider speaks in percent, so screen readers get the view around it. */}
-        <Slider
-          aria-hidden
-          tapToSeek
-          minimumValue={1}
-          maximumValue={count}
-          step={1}
-          value={turn + 1}
-          onValueChange={(value) => goTo(Math.round(value) - 1)}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.accent}
-          style={styles.slider}
-        />
+        <View aria-hidden style={styles.overlaps}>
+          <Slider
+            tapToSeek
+            minimumValue={1}
+            maximumValue={count}
+            step={1}
+            value={turn + 1}
+            onValueChange={(value) => goTo(Math.round(value) - 1)}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+          />
+        </View>
       </Column>
       <IconButton
         tinted
@@ -59,5 +60,7 @@ export function PagerControls({ count, paging: { turn, goTo } }: Props) {
 const styles = StyleSheet.create({
   position: { fontVariant: ['tabular-nums'] },
   // The track is thin, so the slider's thumb-sized box can reach under its neighbours.
-  slider: { height: SIZE.target, marginTop: -SPACE.l, marginBottom: -SPACE.xs },
+  overlaps: { marginTop: -SPACE.l, marginBottom: -SPACE.xs },
+  // This styles a wrapper. In a row, Android's thin control stretches to its height.
+  slider: { height: SIZE.target, ...(Platform.OS === 'android' && { flexDirection: 'row' }) },
 });
