@@ -62,6 +62,13 @@ describe('the names', () => {
   test("shrink when they don't", async () => {
     expect(await sizeOfNamesNeeding(700)).toBeLessThan(TYPE.poster.fontSize);
   });
+
+  test('stay poster-sized when the header takes room that they can spare', async () => {
+    await sizeOfNamesNeeding(600);
+    fireEvent(now(), 'layout', { nativeEvent: { layout: { height: 500 } } });
+    fireEvent(now(), 'contentSizeChange', 390, 500);
+    expect(screen.getByText('Aoi')).toHaveStyle({ fontSize: TYPE.poster.fontSize });
+  });
 });
 
 describe('moving on', () => {

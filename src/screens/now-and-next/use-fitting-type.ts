@@ -25,15 +25,25 @@ export function useFittingType() {
   function measured(changes: Partial<typeof heights.current>) {
     heights.current = { ...heights.current, ...changes };
     const { room, content } = heights.current;
-    const overflows = room > 0 && Math.floor(content) > Math.ceil(room);
-    if (overflows && scale !== SMALLEST) setStep(step + 1);
+    if (room > 0 && overflows(content, room) && scale !== SMALLEST) setStep(step + 1);
+  }
+
+  // The room shrinks once the native header is measured. Content that only stretched to fill the
+  // old room reports its new height a moment later.
+  function roomMeasured(room: number) {
+    const { content, room: oldRoom } = heights.current;
+    measured(overflows(content, oldRoom) ? { room } : { room, content: 0 });
   }
 
   const measuring: ScrollViewProps = {
-    onLayout: (event) => measured({ room: event.nativeEvent.layout.height }),
+    onLayout: (event) => roomMeasured(event.nativeEvent.layout.height),
     onContentSizeChange: (_width, content) => measured({ content }),
   };
   return { nowType: posterType(scale.now), nextType: posterType(scale.next), measuring };
+}
+
+function overflows(content: number, room: number): boolean {
+  return Math.floor(content) > Math.ceil(room);
 }
 
 function posterType(scale: number): TextStyle {
