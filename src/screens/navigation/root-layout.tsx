@@ -28,7 +28,8 @@ export function RootLayout() {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading can flash the keyboard as the app starts on iOS. */}
+      <KeyboardProvider preload={false}>
         <ThemeProvider>
           <TextScale>
             <Screens />
