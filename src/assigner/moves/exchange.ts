@@ -2,11 +2,11 @@ import { isInTurn, mayPlay } from '../../domain/rules';
 import type { Board, Musician, Section } from '../board';
 import { pick } from '../random';
 import { enter, leave, mayMove, tryToEnter } from '../steps';
-import { clearTurnFor, restFor } from './force-in';
+import { oustKeptApart, restFor } from './force-in';
 
 /** Fills the vacancy with the musician, or with someone in its turn whose role they can take. */
 function joinTurn(board: Board, musician: Musician, vacant: Section): void {
-  clearTurnFor(board, musician, vacant.turn);
+  oustKeptApart(board, musician, vacant.turn);
   if (tryToEnter(board, musician, vacant)) return;
   for (const section of board.sectionsIn[vacant.turn] ?? []) {
     if (!mayPlay(musician, section.turn, section.role, board.rest)) continue;
@@ -35,5 +35,5 @@ export function exchange(board: Board, musician: Musician, section: Section): vo
     }
   }
   for (const { place, taker } of handOvers) joinTurn(board, taker, place);
-  board.effort += 8 * handOvers.length;
+  board.effort += 14 * handOvers.length;
 }

@@ -17,23 +17,25 @@ export function restFor(board: Board, musician: Musician, { turn, role }: Sectio
   return left;
 }
 
-/** Takes the musician, and whoever they are kept apart from, out of the turn. */
-export function clearTurnFor(board: Board, musician: Musician, turn: number): void {
-  if (!isInTurn(musician, turn) && !musician.keptApartFrom.some((other) => isInTurn(other, turn)))
-    return;
-  const isInTheWay = (player: Musician) =>
-    player === musician || musician.keptApartFrom.includes(player);
-  for (const section of board.sectionsIn[turn] ?? []) {
-    for (const player of section.players.filter(isInTheWay)) leave(board, player, section);
+/** Takes whoever the musician is kept apart from out of the turn. */
+export function oustKeptApart(board: Board, musician: Musician, turn: number): void {
+  for (const other of musician.keptApartFrom) {
+    if (!isInTurn(other, turn)) continue;
+    for (const section of board.sectionsIn[turn] ?? []) {
+      const ousted = section.players.find((player) => player === other);
+      if (ousted) leave(board, ousted, section);
+    }
   }
 }
 
 /** Puts the musician in, and takes out whatever is in the way, unless that is fixed. */
 export function forceIn(board: Board, musician: Musician, section: Section): void {
   const { turn, players } = section;
-  if (musician.awayIn[turn] || musician.sectionIn[turn] === section) return;
+  const held = musician.sectionIn[turn];
+  if (musician.awayIn[turn] || held === section) return;
 
-  clearTurnFor(board, musician, turn);
+  if (held) leave(board, musician, held);
+  oustKeptApart(board, musician, turn);
   restFor(board, musician, section);
   const ousted =
     players.find((player) => changesFor(player, section) > 0) ?? pick(players, board.random);

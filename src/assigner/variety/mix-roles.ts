@@ -1,42 +1,15 @@
-import { ROLES, type Role } from '../../domain/roles';
-import { rowOf, surplusOf, type Board, type Musician } from '../board';
+import { surplusOf, type Board } from '../board';
+import { compareFullness } from '../cost';
 import type { Work } from '../effort';
 import { followChain } from '../moves/chain';
-import { drift } from '../moves/drift';
+import { exchange } from '../moves/exchange';
 import { fillGaps, forgetDeadEnds } from '../moves/repair';
-import { mixGain, tryToTrade } from './trade';
+import { pick } from '../random';
+import { checkpoint, undoIfWorse } from '../steps';
+import { isTradeWanted, tradeRoles } from './trade-roles';
 
-const MOST_ROUNDS = 8;
-
-/** Trades one of the musician's turns on `from` for anyone's on `to`, if the two gain by it. */
-function switchRoleOnce(board: Board, musician: Musician, from: Role, to: Role): boolean {
-  const ownGain = mixGain(musician, from, to);
-  if (ownGain <= 0) return false;
-  const places = rowOf(musician).filter(({ role }) => role === from);
-  for (const wanted of board.sections) {
-    if (wanted.role !== to) continue;
-    for (const partner of wanted.players) {
-      board.effort++;
-      if (!partner.canPlay[from] || ownGain + mixGain(partner, to, from) <= 0) continue;
-      for (const place of places) {
-        if (tryToTrade(board, musician, place, partner, wanted)) return true;
-      }
-    }
-  }
-  return false;
-}
-
-function* tradeRoles(board: Board): Work {
-  for (const musician of board.musicians) {
-    const roles = ROLES.filter((role) => musician.canPlay[role]);
-    for (const from of roles) {
-      for (const to of roles) {
-        while (switchRoleOnce(board, musician, from, to)) yield;
-      }
-    }
-    yield;
-  }
-}
+const MOST_EFFORT = 100_000;
+const REGROUPINGS = 40;
 
 /** Where some must play a turn more than others, it had better be those who know more roles. */
 function* handSpareTurnsOn(board: Board): Work {
@@ -52,17 +25,38 @@ function* handSpareTurnsOn(board: Board): Work {
   for (const { musician } of givers) yield* followChain(board, musician);
 }
 
+/** In a tight table, people can trade roles only within their team. So this tries other teams. */
+function* regroup(board: Board): Work {
+  const before = checkpoint(board);
+  const musician = pick(board.musicians, board.random);
+  const section = pick(board.sections, board.random);
+  if (musician && section) exchange(board, musician, section);
+  const { cost } = board;
+  const isAsFullAndFair =
+    compareFullness(cost, before.cost) === 0 && cost.unevenness === before.cost.unevenness;
+  if (isAsFullAndFair && cost.sameness > before.cost.sameness) yield* tradeRoles(board);
+  undoIfWorse(board, before);
+  yield;
+}
+
+function* mixOnce(board: Board): Work {
+  yield* tradeRoles(board);
+  yield* handSpareTurnsOn(board);
+  // With sameness counted, a chain also moves a gap to a role that suits the players better.
+  yield* fillGaps(board);
+  yield* tradeRoles(board);
+}
+
 /** Gives people a mix of the roles that they know. No higher figure of the cost gets worse. */
 export function* mixRoles(board: Board): Work {
   board.countsSameness = true;
-  yield* handSpareTurnsOn(board);
-  yield* tradeRoles(board);
-  for (let round = 0; round < MOST_ROUNDS; round++) {
+  const end = board.effort + MOST_EFFORT;
+  yield* mixOnce(board);
+  let gained = true;
+  while (gained && board.effort < end && isTradeWanted(board)) {
     const before = board.cost.sameness;
-    // With sameness counted, a chain also moves a gap to a role that suits the players better.
-    yield* fillGaps(board);
-    yield* drift(board);
-    yield* tradeRoles(board);
-    if (board.cost.sameness === before) return;
+    for (let count = 0; count < REGROUPINGS; count++) yield* regroup(board);
+    yield* mixOnce(board);
+    gained = board.cost.sameness < before;
   }
 }

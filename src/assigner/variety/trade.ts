@@ -21,5 +21,7 @@ export function tryToTrade(
 
 /** Half of what sameness falls by when someone switches role in one turn. */
 export function mixGain({ timesOn }: Musician, from: Role, to: Role): number {
-  return from === to ? 0 : timesOn[from] - timesOn[to] - 1;
+  if (from === to) return 0;
+  const times = timesOn[from];
+  return times > 0 ? times - timesOn[to] - 1 : -Infinity;
 }
