@@ -1,0 +1,50 @@
+import { aTable } from '../../../test/support/builders';
+import { aDraft, membersWhoPlay } from '../../../test/support/tiny-groups';
+import { createBoard } from '../board';
+import { finish } from '../plan';
+import { enter } from '../steps';
+import { mixRoles } from './mix-roles';
+import { shortenWaits } from './shorten-waits';
+
+/** A board on which every placement of the line-ups is free to move. */
+function aBoard(skills, lineUps) {
+  const members = membersWhoPlay(skills);
+  const board = createBoard(aDraft(members, aTable(lineUps, { members }).rules), 1);
+  for (const section of board.sections) {
+    const ids = lineUps[section.turn][section.role];
+    for (const musician of board.musicians)
+      if (ids.includes(musician.id)) enter(board, musician, section);
+  }
+  return board;
+}
+
+test('two people who know both roles each get both', () => {
+  const board = aBoard('bd bd', new Array(4).fill({ bell: ['M0'], drum: ['M1'] }));
+
+  finish(mixRoles(board));
+
+  expect(board.musicians[0].timesOn).toMatchObject({ bell: 2, drum: 2 });
+});
+
+test('the odd turn goes to someone for whom it is another role', () => {
+  const board = aBoard('b bd d', [
+    { bell: ['M0'], drum: ['M1'] },
+    { bell: ['M0'], drum: ['M2'] },
+  ]);
+
+  finish(mixRoles(board));
+
+  expect(board.musicians.map(({ played }) => played)).toEqual([1, 2, 1]);
+});
+
+test('a wait of half the table is broken up', () => {
+  const board = aBoard(
+    'b b',
+    ['M0', 'M0', 'M0', 'M1', 'M1', 'M1'].map((id) => ({ bell: [id] })),
+  );
+
+  finish(shortenWaits(board));
+
+  const order = board.sections.map(({ players }) => players[0].id).join(' ');
+  expect(order).not.toMatch(/M0 M0 M0|M1 M1 M1/);
+});
