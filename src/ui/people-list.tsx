@@ -48,7 +48,7 @@ export function PeopleList<Item extends Person>({
     <List
       data={shown}
       keyExtractor={(person) => person.id}
-      renderItem={({ item }) => renderPerson(item)}
+      renderItem={({ item }) => <PersonCell person={item} renderPerson={renderPerson} />}
       initialNumToRender={14}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
@@ -62,6 +62,13 @@ export function PeopleList<Item extends Person>({
       ListEmptyComponent={<NoMatches onClear={clearFilters} />}
     />
   );
+}
+
+type CellProps<Item> = Pick<Props<Item>, 'renderPerson'> & { person: Item };
+
+/** Keeps a row as it is drawn while the search or the filter changes. */
+function PersonCell<Item>({ person, renderPerson }: CellProps<Item>) {
+  return useMemo(() => renderPerson(person), [person, renderPerson]);
 }
 
 type PickerProps<Item> = Pick<Props<Item>, 'people' | 'intro'> & {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Person } from '../../domain/member';
 import { Button } from '../../ui/button';
@@ -14,7 +14,6 @@ const NAMES_AT_FIRST = 48;
 /** People who don't play in a turn. A screen reader says them all in one go. */
 export function NameGroup({ title, people }: { title: string; people: readonly Person[] }) {
   const { common, table } = useStrings();
-  const { colors } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? people : people.slice(0, NAMES_AT_FIRST);
   const count = common.memberCount(people.length);
@@ -35,9 +34,7 @@ export function NameGroup({ title, people }: { title: string; people: readonly P
         </Row>
         <Row wraps gap="xs">
           {shown.map(({ id, name }) => (
-            <Text key={id} variant="detail" style={[styles.tag, { backgroundColor: colors.inset }]}>
-              {name}
-            </Text>
+            <NameTag key={id} name={name} />
           ))}
         </Row>
       </Column>
@@ -51,6 +48,15 @@ export function NameGroup({ title, people }: { title: string; people: readonly P
     </>
   );
 }
+
+const NameTag = memo(function NameTag({ name }: { name: string }) {
+  const { colors } = useTheme();
+  return (
+    <Text variant="detail" style={[styles.tag, { backgroundColor: colors.inset }]}>
+      {name}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   group: { marginTop: SPACE.s },

@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { slotAt } from '../../domain/edits';
 import type { Person } from '../../domain/member';
-import type { RotationTable, SlotAddress } from '../../domain/table';
+import type { RuleName } from '../../domain/rules';
+import type { RotationTable, Slot, SlotAddress } from '../../domain/table';
 import { violationsOf } from '../../domain/violations';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -21,17 +23,44 @@ type Props = {
   onPress?(at: SlotAddress): void;
 };
 
+const NO_RULES: readonly RuleName[] = [];
+
 export function SlotRow({ table, at, person, onPress }: Props) {
-  const { common, table: words } = useStrings();
-  const { colors } = useTheme();
   const slot = slotAt(table, at);
   if (!slot) return null;
-
-  const reasons = violationsOf(table)
+  const broken = violationsOf(table)
     .filter((violation) => violation.turn === at.turn && violation.slot === at.slot)
-    .map(({ rule }) => common.rules[rule]);
+    .map(({ rule }) => rule);
+  return (
+    <SlotView
+      slot={slot}
+      turn={at.turn}
+      position={at.slot}
+      turnCount={table.turns.length}
+      broken={broken.length > 0 ? broken : NO_RULES}
+      person={person}
+      onPress={onPress}
+    />
+  );
+}
+
+/** None of these changes when a page is turned or another slot is edited. */
+type ViewProps = Pick<Props, 'person' | 'onPress'> & {
+  slot: Slot;
+  turn: number;
+  position: number;
+  turnCount: number;
+  broken: readonly RuleName[];
+};
+
+const SlotView = memo(function SlotView(props: ViewProps) {
+  const { slot, turn, position, turnCount, broken, person, onPress } = props;
+  const { common, table: words } = useStrings();
+  const { colors } = useTheme();
+
+  const reasons = broken.map((rule) => common.rules[rule]);
   const label = common.list([
-    words.pager.spokenPosition(at.turn, table.turns.length),
+    words.pager.spokenPosition(turn, turnCount),
     common.roles[slot.role].toLowerCase(),
     person?.name ?? common.emptySlot,
     ...(slot.pinned ? [words.pinned] : []),
@@ -55,7 +84,7 @@ export function SlotRow({ table, at, person, onPress }: Props) {
     <Touchable
       label={label}
       accessibilityHint={words.edit.slotHint}
-      onPress={() => onPress(at)}
+      onPress={() => onPress({ turn, slot: position })}
       style={style}
     >
       {content}
@@ -66,7 +95,7 @@ export function SlotRow({ table, at, person, onPress }: Props) {
       {content}
     </View>
   );
-}
+});
 
 function Occupant({ person }: Pick<Props, 'person'>) {
   const { common } = useStrings();
