@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aMember, aTable } from '../support/builders';
 import { launchApp } from '../support/launch-app';
-import { doublePress, press, wait } from '../support/person';
+import { doublePress, press, tap, TWO_FRAMES, wait } from '../support/person';
 
 const ONE_TAP_WAYS = ['PDF to print', 'The whole table as text', 'Table file', 'CSV'];
 const PAIRS = [['Aoi', 'Ben']];
@@ -109,9 +109,19 @@ describe('the PDF', () => {
 
     phone.canRenderPdf = true;
     await phone.answer('Retry');
-    await wait();
+    await wait(TWO_FRAMES);
 
     expect(phone.sharedPdfs).toHaveLength(1);
+  });
+
+  test('is not laid out before its spinner has been painted', async () => {
+    const phone = await openShare();
+
+    await tap('PDF to print');
+    await wait();
+
+    expect(screen.getByRole('button', { name: 'PDF to print' })).toBeBusy();
+    expect(phone.sharedPdfs).toEqual([]);
   });
 
   describe('while it renders', () => {

@@ -5,6 +5,9 @@ type Name = string | RegExp;
 
 const PRESSABLE_ROLE = /^(button|link|tab|checkbox|radio|switch|menuitem)$/;
 
+/** Long enough for the answer to a press to be painted. */
+export const TWO_FRAMES = 32;
+
 /** Lets time pass for the app's timers and animations. The phone's clock stays where it is. */
 export async function wait(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -13,7 +16,7 @@ export async function wait(milliseconds = 0) {
 /** Waits for a control, found by its label or by a text on it, and presses it. */
 export async function press(name: Name) {
   await userEvent.press(await screen.findByRole(PRESSABLE_ROLE, { name }));
-  await wait();
+  await wait(TWO_FRAMES);
 }
 
 /** Unlike `press`, this lets no time pass, so work that runs in slices stays at its first pause. */
@@ -28,7 +31,7 @@ export async function doublePress(name: Name) {
     fireEvent.press(control);
     fireEvent.press(control);
   });
-  await wait();
+  await wait(TWO_FRAMES);
 }
 
 /** Replaces a field's text, then leaves the field. */

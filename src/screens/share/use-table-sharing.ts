@@ -6,6 +6,7 @@ import { tableSheet, type SheetOptions } from '../../formats/pdf/table-sheet';
 import { tableCsv } from '../../formats/table-csv';
 import { memberText, tableText } from '../../formats/table-text';
 import { useApp } from '../../state/app-context';
+import { nextPaint } from '../../ui/next-paint';
 import { useDialogs } from '../../ui/use-dialogs';
 import { useSharing } from '../../ui/use-sharing';
 import { useStrings } from '../../ui/use-strings';
@@ -24,7 +25,7 @@ export function useTableSharing(table: RotationTable) {
     return share(async () => {
       device.announce(t.share.makingPdf);
       // Lets the spinner be drawn before a large table is laid out.
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextPaint();
       return device.sharePdf(tableSheet(table, names, t, options));
     }, t.share.pdfFailed);
   }
