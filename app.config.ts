@@ -95,6 +95,8 @@ const config: ExpoConfig = {
 
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Built with Xcode 27 or later, an app without scenes is stopped as it starts.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: OPENED_MIME_TYPES } }],
     [
@@ -109,6 +111,7 @@ const config: ExpoConfig = {
     // Replace holds the old data and the new at once, and either can be as large as a file.
     ['./plugins/with-storage-size', { megabytes: 256 }],
     './plugins/with-no-device-transfer',
+    './plugins/with-no-stale-file',
     ['./plugins/with-accent-color', { light: COLOR.indigo, dark: COLOR.amber }],
   ],
 };

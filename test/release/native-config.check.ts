@@ -70,6 +70,10 @@ describe('Android', () => {
 describe('iOS', () => {
   const { infoPlist, entitlements } = ios;
 
+  test('the app has a scene, without which iOS 27 would not start it', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+  });
+
   test('the app asks for no permission', () => {
     expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
     expect(entitlements).toEqual({});
