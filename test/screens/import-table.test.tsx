@@ -84,7 +84,7 @@ test('an import that could not be saved shows the banner instead of reporting su
   phone.storage.failWhen(() => true);
   await press('Import');
   expect(await screen.findByText("Your latest changes aren't saved")).toBeOnTheScreen();
-  expect(phone.announcements).not.toContain('The file is imported');
+  expect(phone.announcements).not.toContain('File imported');
 });
 
 test('a phone with 300 tables takes no more, and names the limit', async () => {

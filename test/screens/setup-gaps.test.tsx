@@ -13,7 +13,11 @@ test('gaps are listed by role, with neighbouring turns joined', async () => {
 
 test.each([
   ['proven fullest', { fullest: true, fairest: false }, "4 slots can't be filled"],
-  ['not proven fullest', { fullest: false, fairest: false }, '4 gaps: no fuller table was found'],
+  [
+    'not proven fullest',
+    { fullest: false, fairest: false },
+    '4 empty slots: no fuller table was found',
+  ],
 ])('a table that is %s says no more than that', async (_kind, proof, title) => {
   await openTable(withProof(proof));
   expect(screen.getByText(title)).toBeOnTheScreen();

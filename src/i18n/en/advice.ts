@@ -11,7 +11,7 @@ function takes(roles: readonly string[], count: number, more: string): string {
 
 export const advice = {
   warning: (count: number) => `At least ${counted(count, 'slot')} will stay empty`,
-  title: 'Filling the gaps',
+  title: 'Filling every slot',
 
   pace: {
     oneTurn: 'In each turn',
@@ -38,6 +38,6 @@ export const advice = {
   enough: 'Then there are enough players',
   stillShort: (count: number) => `Helps, but leaves at least ${counted(count, 'slot')} empty`,
   noRemedy: 'No small change helps. Add members, or check their roles, absences and pairs.',
-  generateAnyway: 'You can also generate the table as it is, and fill the gaps by hand.',
+  generateAnyway: 'You can also generate the table as it is, and fill the empty slots by hand.',
   solved: 'There are enough players now',
 };

@@ -4,7 +4,7 @@ export const files = {
   import: 'Import',
   reading: 'Reading the file…',
   chooseFile: 'Choose a file to import',
-  imported: 'The file is imported',
+  imported: 'File imported',
 
   cannotRead: "This file can't be read",
   nothingChanged: 'Nothing on this phone has changed.',

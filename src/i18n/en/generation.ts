@@ -40,7 +40,7 @@ export const generation = {
     title: 'Empty slots',
     titles: {
       unfillable: (count: number) => `${counted(count, 'slot')} can't be filled`,
-      noneFound: (count: number) => `${counted(count, 'gap')}: no fuller table was found`,
+      noneFound: (count: number) => `${counted(count, 'empty slot')}: no fuller table was found`,
       edited: (count: number) => counted(count, 'empty slot'),
     } satisfies Record<GapCause, unknown>,
     line: (role: string, turns: readonly number[]) => `${role}: ${turnList(turns)}`,

@@ -16,7 +16,7 @@ export const members = {
     labels: { name: 'Name', reading: 'Reading', grade: 'Grade', roles: 'Roles', note: 'Note' },
     optional: 'Optional',
     readingHint: 'The name in kana, for sorting and search.',
-    noteHint: 'Never shown on a table, printed or shared with one.',
+    noteHint: 'It never appears in a table or its PDF.',
     inactiveDetail: 'Stays in the list, but is left out of new tables',
 
     noName: 'Enter a name',

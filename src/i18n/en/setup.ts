@@ -56,7 +56,7 @@ export const setup = {
   away: {
     title: 'Who is away',
     hint: 'For those who come late or go home early. Their share of turns follows the time that they are there.',
-    summary: (count: number) => `${counted(count, 'member')} for some turns`,
+    summary: (count: number) => `${counted(count, 'member')} away`,
     add: 'Add an absence',
     markAway: 'Mark as away',
     who: 'Who',
@@ -68,7 +68,7 @@ export const setup = {
     to: 'Last turn away',
     end: 'End',
     leavesAt: (time: string) => `Away from ${time}`,
-    backAt: (time: string) => `There from ${time}`,
+    backAt: (time: string) => `Here from ${time}`,
     untilTheEnd: (from: number) => `Turn ${from + 1} to the end`,
     turns: (from: number, to: number) =>
       from === to ? `Turn ${from + 1}` : `Turns ${from + 1}–${to + 1}`,

@@ -46,7 +46,7 @@ export const table = {
   swap: {
     hint: 'Choose a slot in another turn. The two change places.',
     nobody: 'There is no slot to swap with',
-    back: 'Back to members',
+    back: 'Pick a member instead',
   },
 
   label: {

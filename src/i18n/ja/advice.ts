@@ -7,7 +7,7 @@ function forRoles(roles: readonly string[]): string {
 }
 
 export const advice: typeof en = {
-  warning: (count) => `${count}枠以上が空きます`,
+  warning: (count) => `空きが${count}枠以上出ます`,
   title: '空きをなくすには',
 
   pace: {
@@ -24,14 +24,14 @@ export const advice: typeof en = {
     `人数は足りていますが、次の組をすべて別の番にすると埋まりません：${pairs.join('、')}`,
 
   remedies: 'タップするとルールに反映します',
-  include: (names) => `${names} を参加にする`,
+  include: (names) => `${names} を加える`,
   lessRest: (turns) => `休みを${turns}回に減らす`,
-  moreInARow: (turns) => `${turns}回まで連続できるようにする`,
+  moreInARow: (turns) => `連続${turns}回まで出られるようにする`,
   fewer: (role, count) => (count === 0 ? `${role}をなしにする` : `${role}を${count}人に減らす`),
   enough: 'これで人数が足ります',
   stillShort: (count) => `空きは減りますが、${count}枠以上残ります`,
   noRemedy:
     '小さな変更では解決できません。メンバーを増やすか、担当・不在の予定・同じ番にしない2人を見直してください。',
-  generateAnyway: 'このまま作成して、あとから空きを手で埋めることもできます。',
+  generateAnyway: 'このまま作成して、あとから編集画面で空きを埋めることもできます。',
   solved: '人数が足りるようになりました',
 };

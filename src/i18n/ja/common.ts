@@ -28,10 +28,10 @@ export const common: typeof en = {
     Adult: '大人',
   },
   rules: {
-    lacksSkill: '担当外の楽器',
+    lacksSkill: '担当できません',
     isAway: '不在',
     needsRest: '休みが足りません',
-    playsTooLong: '連続しすぎです',
+    playsTooLong: '連続の上限を超えます',
     isKeptApart: '同じ番にしない2人',
   },
 

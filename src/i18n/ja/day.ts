@@ -2,7 +2,7 @@ import type { day as en } from '../en/day';
 import { turnList } from './generation';
 
 export const day: typeof en = {
-  title: '今と次',
+  title: '当日の進行',
   now: '今',
   upNext: '次',
   next: '次へ',
@@ -22,38 +22,38 @@ export const day: typeof en = {
     stop: '選択を解除',
     onNow: (name) => `${name}さんは今が出番`,
     onIn: (name, turns) =>
-      turns === 1 ? `${name}さんは次が出番` : `${name}さんの出番まで交代${turns}回`,
+      turns === 1 ? `${name}さんは次が出番` : `${name}さんの出番まであと${turns}番`,
     noMore: (name) => `${name}さんの出番はもうありません`,
-    after: (placement) => `次回：${placement}`,
+    after: (placement) => `次の出番：${placement}`,
     lastOne: 'これが最後の出番です',
   },
 
   left: {
     title: '帰った人がいる',
     question: 'だれが帰りましたか？',
-    fromTurn: '何番から抜ける',
+    fromTurn: '何番から不在',
     summary: (names) => `帰った人：${names}`,
     nobody: (turn) => `${turn + 1}番は全員が不在です`,
   },
   arrived: {
     title: '来た人がいる',
     question: 'だれが来ましたか？',
-    fromTurn: '何番から入る',
+    fromTurn: '何番から参加',
     summary: (names) => `来た人：${names}`,
     nobody: (turn) => `${turn + 1}番に不在の人はいません`,
   },
 
   replan: {
     tryAnotherTurn: 'ほかの番も選べます。',
-    newMember: '新しいメンバーを登録',
-    notInTable: 'この当番表には未参加',
+    newMember: '新しいメンバーを追加',
+    notInTable: 'この当番表には入っていません',
     awayIn: (turns) => `不在 ${turnList(turns)}`,
     stillToPlay: (turns) =>
       turns.length === 0 ? '残りの出番なし' : `残りの出番 ${turnList(turns)}`,
     beingPlayed: '演奏中の番',
     alreadyPlayed: '終わった番',
     fromTheStart: '最初から',
-    earlierStay: '前の番までは変わりません',
+    earlierStay: 'これより前は変わりません',
     changePeople: '人を追加・変更',
     seeChanges: '変更内容を見る',
     stillOn: (names, turn) => `${names}さんは今の${turn + 1}番にも入っています`,

@@ -26,7 +26,7 @@ export const files: typeof en = {
   },
   memberList: {
     title: '名簿のファイルですか？',
-    message: 'ExcelやCSVの名簿は、メンバー画面の「まとめて追加」から読み込めます。',
+    message: 'ExcelやCSVの名簿は、「メンバー」タブの「まとめて追加」から取り込めます。',
     action: '「まとめて追加」へ',
   },
 

@@ -24,7 +24,7 @@ export const generation: typeof en = {
   },
 
   droppedPins: {
-    title: (count) => `${count}件の固定を外しました`,
+    title: (count) => `${count}件の固定を解除しました`,
     line: (turn, role, name, reason) => `${turn + 1}番 ${role}：${name}（${reason}）`,
     reasons: {
       memberAway: 'この番は不在のため',
@@ -46,7 +46,7 @@ export const generation: typeof en = {
         'このルールでは、どう組んでもこれ以上は埋まりません。ルールをゆるめるか、参加する人を増やしてください。',
       noneFound: 'もっと埋まる組み方があるかもしれません。作り直すか、ルールをゆるめてください。',
       edited:
-        '編集画面で空きをタップすると埋められます。入れる人がいなければ、ルールをゆるめてください。',
+        '編集画面で空きをタップすると埋められます。入れられる人がいなければ、ルールをゆるめてください。',
     },
     toRules: 'ルールを見直す',
   },

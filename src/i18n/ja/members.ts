@@ -12,10 +12,10 @@ export const members: typeof en = {
   form: {
     newTitle: 'メンバーを追加',
     editTitle: 'メンバーを編集',
-    labels: { name: '名前', reading: 'ふりがな', grade: '学年', roles: 'できる担当', note: 'メモ' },
+    labels: { name: '名前', reading: 'ふりがな', grade: '学年', roles: '担当', note: 'メモ' },
     optional: '任意',
     readingHint: '並び順と検索に使います。',
-    noteHint: '当番表やその印刷・共有には載りません。',
+    noteHint: '当番表やPDFには載りません。',
     inactiveDetail: '名簿に残し、新しい当番表には入れません',
 
     noName: '名前を入力してください',
@@ -29,7 +29,7 @@ export const members: typeof en = {
 
     delete: 'このメンバーを削除',
     deleteTitle: (name) => `${name}さんを削除しますか？`,
-    deleteMessage: '元には戻せません。また参加しそうな人は「休会中」にしておけます。',
+    deleteMessage: '元には戻せません。また参加しそうな人は「休会中」にしてください。',
     staysInTables: (count, shownName) => `当番表${count}件には「${shownName}」として残ります。`,
     gone: 'このメンバーは名簿にいません',
     backToMembers: 'メンバーの一覧へ',
@@ -42,7 +42,7 @@ export const members: typeof en = {
     change: (from, to) => `${from}から${to}`,
     startsSchool: '小1になる',
     staysInPreschool: '未就学のまま',
-    unanswered: (count) => `未就学の${count}人について選んでください`,
+    unanswered: (count) => `未就学の${count}人が未回答です`,
     moveUp: (count) => `${count}人を進級させる`,
     nobody: '進級するメンバーはいません',
     nobodyMessage: '学年が変わるのは、未就学から高3までのメンバーです。',

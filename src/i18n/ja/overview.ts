@@ -1,7 +1,7 @@
 import type { overview as en } from '../en/overview';
 
 export const overview: typeof en = {
-  title: '全体を見る',
+  title: '全体表',
   zoomOut: '縮小',
   zoomIn: '拡大',
 };

@@ -78,13 +78,13 @@ export const setup: typeof en = {
   times: {
     title: '時刻',
     start: '開始時刻',
-    hint: '開始時刻を入れると、それぞれの番に時刻が付きます。',
+    hint: '開始時刻を決めると、それぞれの番に時刻が付きます。',
     minutesPerTurn: '1回の長さ（分）',
     summary: (start, end, minutes) => `${start}〜${end}、${minutes}分ごとに交代`,
   },
 
   balance: {
-    title: 'ほかの表と合わせる',
+    title: 'ほかの表と回数を調整',
     hint: '1日目などの当番表を選ぶと、そこで出番が少なかった人をこの表で多くします。',
     choose: '当番表を選ぶ',
     noOthers: 'このメンバーが入っている当番表は、ほかにまだありません。',

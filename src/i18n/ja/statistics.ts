@@ -14,7 +14,7 @@ export const statistics: typeof en = {
   deviation: '平均との差',
   deviationHeading: '±',
   deviationMeaning:
-    '±は平均との差です。不在の番がある人は、いる時間に合わせて計算します。差が1回を超える人には色が付きます。',
+    '±は平均との差です。不在の番がある人は、いる時間に合わせて計算します。差が1回を超える人には「多め」「少なめ」と表示します。',
   aboveShare: '出番が多めです',
   belowShare: '出番が少なめです',
   awayFor: (turns) => `不在${turns}回`,
@@ -24,7 +24,7 @@ export const statistics: typeof en = {
   reasons: {
     fewPlayers: (roles, players) => `${roles.join('か')}ができる人が${players}人しかいないため`,
     fewSlots: (roles, players, slots) =>
-      `担当が${roles.join('・')}だけの人が${players}人いて、枠は${slots}枠のため`,
+      `担当が${roles.join('・')}だけの人が${players}人いて、全部で${slots}枠しかないため`,
     pinned: '出番がすべて固定されているため',
     needsRest: '休みと不在の都合で、これ以上は入れないため',
     playedElsewhere: 'ほかの表での出番が多いため',

@@ -4,7 +4,7 @@ import { turnList } from './generation';
 export const table: typeof en = {
   pager: {
     slider: '表示する番',
-    position: (turn, count) => `${turn + 1} / ${count}番`,
+    position: (turn, count) => `${turn + 1}番 / 全${count}番`,
     spokenPosition: (turn, count) => `全${count}番中${turn + 1}番`,
     previous: '前の番',
     next: '次の番',
@@ -21,7 +21,7 @@ export const table: typeof en = {
     share: '共有',
     pdf: 'PDF',
     exportPdf: 'PDFを書き出す',
-    now: '今と次',
+    now: '進行',
   },
 
   edit: {
@@ -67,7 +67,7 @@ export const table: typeof en = {
   },
 
   done: {
-    placed: (name) => `${name}を入れました`,
+    placed: (name) => `${name}さんを入れました`,
     swapped: '交換しました',
     cleared: '空きにしました',
     added: '枠を追加しました',
