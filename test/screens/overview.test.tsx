@@ -29,7 +29,7 @@ test("a turn's heading counts its gaps", async () => {
 
 test('time away is marked on the line', async () => {
   await openOverview([{ bell: ['Aoi'] }], { absences: [{ memberId: 'Ben', from: 0, to: 0 }] });
-  expect(screen.getByLabelText('Ben')).toHaveTextContent(/Away/);
+  expect(screen.getByLabelText('Ben, Away: Turn 1')).toHaveTextContent(/Away/);
 });
 
 test("tapping a turn's heading opens its page", async () => {

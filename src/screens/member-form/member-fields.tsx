@@ -99,10 +99,15 @@ function NameFields({ form, focusesName }: Props) {
 export function FieldsToCheck({ form }: Props) {
   const { common, members } = useStrings();
   const fieldMeta = useSelector(form.store, (state) => state.fieldMeta);
+  // Each try gets a message of its own, so that a screen reader answers every tap on Save.
+  const tries = useSelector(form.store, (state) => state.submissionAttempts);
   const labels = FIELDS.filter((name) => fieldMeta[name]?.isValid === false).map(
     (name) => members.form.labels[name],
   );
   return (
-    <FieldError error={labels.length > 0 ? members.form.check(common.list(labels)) : undefined} />
+    <FieldError
+      key={tries}
+      error={labels.length > 0 ? members.form.check(common.list(labels)) : undefined}
+    />
   );
 }

@@ -16,18 +16,21 @@ import { TurnStrip } from './turn-strip';
 type Props = { grid: Grid; person: Person; lineOf(memberId: string): MemberLine };
 
 export const MemberLineRow = memo(function MemberLineRow({ grid, person, lineOf }: Props) {
-  const { common } = useStrings();
+  const { common, setup } = useStrings();
   const { colors } = useTheme();
   const { geometry } = grid;
   const { marks, away } = lineOf(person.id);
   const spokenMarks = marks.map(({ turn, role, broken }) =>
     [common.turn(turn), common.roles[role], ...broken.map((rule) => common.rules[rule])].join(' '),
   );
+  const spokenAway = away.map(({ from, to }) =>
+    common.labelled(common.away, setup.away.turns(from, to)),
+  );
 
   return (
     <View
       accessible
-      aria-label={common.list([person.name, ...spokenMarks])}
+      aria-label={common.list([person.name, ...spokenMarks, ...spokenAway])}
       style={[styles.row, { height: geometry.rowHeight, borderColor: colors.line }]}
     >
       <RowHeading grid={grid} text={person.name} />

@@ -62,8 +62,10 @@ function TurnHeading({ table, turn, headingAction }: Props) {
   return (
     <View>
       <Row style={styles.heading}>
-        <Row wraps fills accessible role="heading" style={styles.headingWords}>
-          <Text variant="title">{common.turn(turn.index)}</Text>
+        <Row wraps fills style={styles.headingWords}>
+          <Text role="heading" variant="title">
+            {common.turn(turn.index)}
+          </Text>
           {when ? <Text variant="strong">{when}</Text> : null}
         </Row>
         {headingAction && <View style={styles.headingAction}>{headingAction}</View>}

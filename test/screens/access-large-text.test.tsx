@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { TEXT_SCALE } from '../../src/ui/theme';
+import { aTable } from '../support/builders';
+import { setTextSize } from '../support/display';
+import { press } from '../support/person';
+import { openTable } from '../support/turn-pager';
+
+const table = aTable([{ drum: ['Aoi'] }, { drum: [null] }]);
+
+const growthOf = (text: string) => screen.getByText(text).props.maxFontSizeMultiplier;
+
+beforeEach(() => setTextSize(2));
+
+test('body text grows in full', async () => {
+  await openTable(table, '/rules');
+  expect(growthOf('Number of turns')).toBe(2);
+});
+
+test('a footer stops growing, to leave room for the form', async () => {
+  await openTable(table, '/rules');
+  expect(growthOf('Save')).toBe(TEXT_SCALE.bar);
+});
+
+test('a menu that opens from a footer grows in full', async () => {
+  await openTable(table);
+  await press('More');
+  expect(growthOf('Statistics')).toBe(2);
+});
+
+test('a sheet that opens from a footer grows in full', async () => {
+  await openTable(aTable([{ drum: ['Aoi', null] }]), '/rules');
+  await press(/will stay empty/);
+  expect(growthOf('Tap a change to apply it')).toBe(2);
+});
+
+test('Statistics names each number, in place of columns', async () => {
+  await openTable(table, '/statistics');
+  expect(screen.getByText('Total 1')).toBeOnTheScreen();
+});
+
+test('a warning that shows only its title is still spoken in full', async () => {
+  await openTable(table);
+  const warning = screen.getByLabelText(/Drum: turn 2/);
+  expect(warning).toHaveTextContent('1 empty slot');
+});
+
+test('a search field has a placeholder short enough to fit', async () => {
+  await openTable(table, '/placement');
+  expect(screen.getByLabelText('Search by name')).toHaveProp('placeholder', 'Search');
+});
