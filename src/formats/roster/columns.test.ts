@@ -89,6 +89,11 @@ describe('columns', () => {
     ]);
   });
 
+  test("a form's second child is read too", () => {
+    const headings = `${HEADINGS},氏名（2人目）,学年（2人目）,担当（2人目）`;
+    expect(read(headings, '山田 太郎,小3,鉦,髙橋 花,中1,太鼓')).toEqual([TARO, HANA]);
+  });
+
   test('a ditto mark repeats the cell above', () => {
     expect(read(HEADINGS, '山田 太郎,小3,鉦', '髙橋 花,〃,同上')).toEqual([
       TARO,

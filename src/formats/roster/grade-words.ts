@@ -1,6 +1,7 @@
 import type { Grade } from '../../domain/grades';
 import { searchKey } from '../../domain/names';
 import { gradesOf, SCHOOLS, type School } from '../../domain/roster/schools';
+import { cached } from './cached';
 
 // The patterns here match a search key: lower case, half-width, in hiragana and without spaces.
 
@@ -22,6 +23,7 @@ const YEAR =
 const COUNTED_THROUGH = /grade|年/;
 /** 新中1 is said both before April and after it. */
 const ANOTHER_YEARS = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
+const PIECE = /[^()・/、,]+/g;
 const AGE = /^(\d\d?)[歳才代]$/;
 
 const KANJI_DIGITS = '一二三四五六';
@@ -30,16 +32,14 @@ const YOUNGEST_SURE_ADULT = 19;
 const LONGEST_GRADE = 40;
 
 /** Every grade that the text could mean: one for 小3, three for 2年 or 中学生, none for 笛. */
-export function possibleGrades(text: string): Grade[] {
+export const possibleGrades = cached((text: string): readonly Grade[] => {
   if (text === '' || text.length > LONGEST_GRADE) return [];
   // 3年（小学生） says it in two pieces, and both must hold.
-  const pieces = searchKey(text)
-    .split(/[()・/、,]/)
-    .filter(Boolean);
+  const pieces: string[] = searchKey(text).match(PIECE) ?? [];
   const withoutAge = pieces.filter((piece) => pieces.length === 1 || !AGE.test(piece));
   const [first = [], ...others] = withoutAge.map((piece) => gradesCalled(plainSpelling(piece)));
   return first.filter((grade) => others.every((grades) => grades.includes(grade)));
-}
+});
 
 function gradesCalled(key: string): Grade[] {
   if (PRESCHOOL.test(key)) return ['Preschool'];
@@ -66,7 +66,7 @@ export function isYearAlone(text: string): boolean {
 }
 
 /** Like `possibleGrades`, for a column that holds no names. There 桜中2年 is short for 桜中学校2年. */
-export function gradesInColumn(text: string): Grade[] {
+export function gradesInColumn(text: string): readonly Grade[] {
   const asWritten = possibleGrades(text);
   if (asWritten.length > 0 || ANOTHER_YEARS.test(text)) return asWritten;
   return possibleGrades(

@@ -15,7 +15,10 @@ const COUNT_OF_YEARS = /^[\d０-９]+[年歳才]$/;
 /** Tells from their cells what the columns with no known heading hold. None if it's no table. */
 export function guessFields(columns: readonly Column[], rows: readonly Row[]): Column[] {
   const sample = rows.filter(({ cells }) => filled(cells).length > 1).slice(0, SAMPLE_ROWS);
-  const sampled = columns.map((column) => ({ ...column, cells: columnOf(sample, column.index) }));
+  const sampled = columns.map((column) => {
+    const cells = columnOf(sample, column.index);
+    return { ...column, cells, isSparse: cells.length < sample.length / 2 };
+  });
   guessGrade(sampled);
   guessRoles(sampled);
   guessName(sampled);
@@ -68,7 +71,7 @@ function linesUp(columns: readonly Sampled[]): boolean {
   const has = (wanted: Field) => columns.some(({ field }) => field === wanted);
   const names = columns.filter(({ field }) => isNameField(field));
   if (names.length === 0 || names.some(({ cells }) => cells.some(saysMoreThanName))) return false;
-  if (columns.some(hasStrayGrade)) return false;
+  if (hasStrayGrades(columns)) return false;
   if (has('grade')) return true;
   if (has('roles')) return !unknown(columns).some((column) => mostly(column, saysMoreThanName));
   // With neither, further columns of names are further people.
@@ -80,7 +83,13 @@ function saysMoreThanName(cell: string): boolean {
   return splitLine(cell).some(({ kind }) => kind !== 'text');
 }
 
-function hasStrayGrade({ field, cells }: Sampled): boolean {
-  if (field === 'grade' || field === 'school') return false;
-  return cells.some((cell) => isPlainlyGrade(cell) && !COUNT_OF_YEARS.test(cell));
+/** Beside a column of nothing but grades, the odd 大人 under 区分 is no stray. */
+function hasStrayGrades(columns: readonly Sampled[]): boolean {
+  const isGrade = (cell: string) => isPlainlyGrade(cell) && !COUNT_OF_YEARS.test(cell);
+  const isTidy = columns.some(
+    ({ field, cells }) => field === 'grade' && cells.every(isPlainlyGrade),
+  );
+  return columns
+    .filter(({ field }) => field !== 'grade' && field !== 'school')
+    .some((column) => (isTidy ? mostly(column, isGrade) : column.cells.some(isGrade)));
 }

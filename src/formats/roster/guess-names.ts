@@ -2,46 +2,62 @@ import { lengthOf } from '../../domain/names';
 import { isMarkField, isNameField, isReadingField, readHeading } from './headings';
 import { readMark } from './marks';
 import { couldBeName, isKana, LONGEST_NAME_HALF } from './name-words';
-import { mostly, type Sampled } from './sampled';
+import { hasRepeats, mostly, unknown, type Sampled } from './sampled';
+
+const SHORTEST_WHOLE_READING = 5;
 
 export function guessName(columns: readonly Sampled[]): void {
-  const name = columns.some(({ field }) => isNameField(field)) ? null : likeliestName(columns);
+  const guessed = columns.some(({ field }) => isNameField(field)) ? null : likeliestName(columns);
   // A lone column headed 氏名(ふりがな) holds names. One headed just ふりがな may not.
-  if (name) name.field = readHeading(name.heading)?.exact ? 'maybeName' : 'name';
-  joinSplitName(columns);
+  if (guessed) guessed.field = readHeading(guessed.heading)?.exact ? 'maybeName' : 'name';
+
+  const name = columns.find(({ field }) => field === 'name');
+  const given = name && givenNamesAfter(name, columns);
+  if (!name || !given) return;
+  name.field = 'familyName';
+  given.field = 'givenName';
 }
 
+/** The first column of whole names, or of family names beside given ones. Else the least unlikely. */
 function likeliestName(columns: readonly Sampled[]): Sampled | undefined {
-  const candidates = columns.filter(
+  const possible = columns.filter(
     (column) =>
       (column.field === null || column.field === 'reading') && mostly(column, couldBeName),
   );
-  const [first = candidates[0], second] = candidates.filter((column) => !isCategory(column));
-  if (!first || second?.index !== first.index + 1) return first;
-  const readingComesFirst = mostly(first, isKana) && !mostly(second, isKana);
-  return readingComesFirst ? second : first;
+  const likely = possible.filter((column) => !column.isSparse && !isCategory(column));
+  const whole = likely.find(
+    (column) => holdsWholeNames(column) || givenNamesAfter(column, columns),
+  );
+  return (
+    whole ?? likely.find((column) => !mostly(column, isWholeReading)) ?? likely[0] ?? possible[0]
+  );
 }
 
-/** 山田 beside 太郎, under one merged heading or none. */
-function joinSplitName(columns: readonly Sampled[]): void {
-  const position = columns.findIndex(({ field }) => field === 'name');
-  const [name, next] = [columns[position], columns[position + 1]];
-  if (!name || next?.field !== null || next.heading !== '' || isCategory(next)) return;
-  if (mostly(name, isHalfAName) && mostly(next, isHalfAName) && !next.cells.every(isKana)) {
-    name.field = 'familyName';
-    next.field = 'givenName';
-  }
+/** 太郎 beside 山田, under one merged heading or none. */
+function givenNamesAfter(family: Sampled, columns: readonly Sampled[]): Sampled | undefined {
+  const next = columns.find(({ index }) => index === family.index + 1);
+  if (next?.field !== null || next.heading !== '' || isCategory(next)) return undefined;
+  const areHalves = mostly(family, isHalfAName) && mostly(next, isHalfAName);
+  return areHalves && !next.cells.every(isKana) ? next : undefined;
 }
 
-/** The first column of kana, unless it follows somebody else's name. */
+/** Kana beside the names, or else whole readings further on that follow nobody else's name. */
 export function guessReading(columns: readonly Sampled[]): void {
   if (columns.some(({ field }) => isReadingField(field))) return;
-  const isReading = (column: Sampled | undefined): column is Sampled =>
-    column?.field === null && column.heading === '' && holdsNames(column) && mostly(column, isKana);
-  const position = columns.findIndex(isReading);
-  const [before, reading, next] = [columns[position - 1], columns[position], columns[position + 1]];
-  if (!reading || (before?.field === null && holdsWholeNames(before))) return;
-  const inHalves = columns.some(({ field }) => field === 'givenName') && isReading(next);
+  const names = columns.filter(({ field }) => isNameField(field));
+  const rivals = unknown(columns).filter(holdsWholeNames);
+  const kana = unknown(columns).filter(holdsKana);
+  const isBesideName = ({ index }: Sampled) =>
+    names.some((name) => Math.abs(name.index - index) === 1);
+  const isFurtherOn = ({ index }: Sampled) =>
+    names.some((name) => name.index < index) && !rivals.some((rival) => rival.index < index);
+  const reading =
+    kana.find(isBesideName) ??
+    kana.find((column) => isFurtherOn(column) && mostly(column, isWholeReading));
+  if (!reading) return;
+
+  const next = kana.find(({ index }) => index === reading.index + 1);
+  const inHalves = next && columns.some(({ field }) => field === 'givenName');
   reading.field = inHalves ? 'familyReading' : 'reading';
   if (inHalves) next.field = 'givenReading';
 }
@@ -53,10 +69,15 @@ export function doubtRivalNames(columns: readonly Sampled[]): void {
   const heading = readHeading(name.heading);
   const others = heading
     ? columns.filter((column) => column !== name && column.field === 'name' && holdsNames(column))
-    : columns.filter((column) => column.field === null && holdsWholeNames(column));
-  const isVague = heading?.exact === false;
+    : unknown(columns).filter((column) => holdsWholeNames(column) || wasPassedOver(column, name));
+  const isVague = heading ? !heading.exact : hasRepeats(name);
   const rivals = others.filter((other) => isVague || !detailsLieBetween(name, other, columns));
   if (rivals.length > 0) for (const column of [name, ...rivals]) column.field = 'maybeName';
+}
+
+/** Kana or short words that never repeat, ahead of the whole names, may be the children's. */
+function wasPassedOver(column: Sampled, name: Sampled): boolean {
+  return column.index < name.index && !column.isSparse && !hasRepeats(column) && holdsNames(column);
 }
 
 /** In "山田 太郎, 小3, 鉦, 山田 花子" the grade and role are plainly the first one's. */
@@ -75,7 +96,17 @@ function holdsNames(column: Sampled): boolean {
 
 function holdsWholeNames(column: Sampled): boolean {
   const isWhole = (cell: string) => lengthOf(cell) >= LONGEST_NAME_HALF && !isKana(cell);
-  return holdsNames(column) && mostly(column, isWhole);
+  return !column.isSparse && holdsNames(column) && mostly(column, isWhole);
+}
+
+/** A short word in the odd row is a note. */
+function holdsKana(column: Sampled): boolean {
+  const fits = column.isSparse ? isWholeReading : isKana;
+  return column.heading === '' && holdsNames(column) && mostly(column, fits);
+}
+
+function isWholeReading(cell: string): boolean {
+  return isKana(cell) && lengthOf(cell) >= SHORTEST_WHOLE_READING;
 }
 
 function isHalfAName(cell: string): boolean {
@@ -86,7 +117,8 @@ function isHalfAName(cell: string): boolean {
 /** A neighbourhood, a class, a team, or a yes or no. */
 function isCategory(column: Sampled): boolean {
   const repeats = new Set(column.cells).size < column.cells.length / 3;
-  const isLabel = (cell: string) =>
-    /^[a-z]$|[町組班区]$|丁目$/i.test(cell) || readMark(cell) !== 'unclear';
-  return repeats || mostly(column, isLabel);
+  const isTag = (cell: string) =>
+    /^[a-z]$|([町組班区]|丁目|学校|[稚育]園|参加|[出欠]席)$/i.test(cell) ||
+    readMark(cell) !== 'unclear';
+  return repeats || mostly(column, isTag);
 }

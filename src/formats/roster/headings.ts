@@ -1,5 +1,6 @@
 import { searchKey } from '../../domain/names';
 import { ROLES, type Role } from '../../domain/roles';
+import { cached } from './cached';
 import { isPlainlyRoles, readRoles } from './role-words';
 
 const NAME_FIELDS = ['name', 'familyName', 'givenName'] as const;
@@ -41,7 +42,7 @@ const LOOSE: readonly (readonly [Field, RegExp])[] = [
   ['givenReading', /^めい$|^名の?(かな|ふりがな|よみ|読み)|(がな|かな)(名|めい)$/],
   [
     'reading',
-    /ふりがな|仮名|よみ(がな|かた)|読み|(^|名|名前)(かな|よみ)$|かたかな|ひらがな|reading|furigana|^kana$|phonetic|pronunc/,
+    /ふりがな|仮名|よみ(がな|かた)|読み|(^|名|名前)(かな|よみ)$|かたかな|ひらがな|reading|furigana|(^|name)kana$|phonetic|pronunc/,
   ],
   ['familyName', /(氏名|名前)姓$|surname|(family|last)name/],
   ['givenName', /(氏名|名前)名$|(given|first)name/],
@@ -72,13 +73,19 @@ const EXPLANATION = /\([^()]*(は|例|○|場合|ください|e\.g|please)[^()]*
 const PUNCTUATION = /[()[\]【】「」<>*?:.'’_・/-]|必須|任意/g;
 const LONGEST_HEADING = 200;
 
-export function readHeading(cell: string): Heading | null {
+export const readHeading = cached((cell: string): Heading | null => {
   if (cell === '' || cell.length > LONGEST_HEADING) return null;
   const key = searchKey(cell).replace(EXPLANATION, '').replace(PUNCTUATION, '');
   const exact = EXACT.find(([, pattern]) => pattern.test(key));
   if (exact) return { field: exact[0], exact: true };
   const field = looseField(key);
   return field ? { field, exact: isPlainlyRoles(key) } : null;
+});
+
+/** Whether a word is a field's usual name, as the 学年 of "学年：小3" is. */
+export function isLabel(word: string): boolean {
+  const key = searchKey(word);
+  return EXACT.some(([, pattern]) => pattern.test(key));
 }
 
 function looseField(key: string): Field | undefined {

@@ -1,5 +1,6 @@
+import { cached } from './cached';
 import { isPlainlyGrade } from './grade-words';
-import { readHeading } from './headings';
+import { isLabel } from './headings';
 import { hasLetters, isOtherDetail } from './name-words';
 import { isPlainlyRoles } from './role-words';
 
@@ -10,7 +11,7 @@ const BULLET = /^[\s・･•●○◯◎■□◆◇▪▶▼★☆*＊+\-－�
 /** "1." or "①", but not the 3 of 3年 or 3rd. */
 const NUMBERING =
   /^(no\.?\s?)?([①-⑳㉑-㉟㊱-㊿]|[\d０-９]{1,3}(?![\d０-９年歳才名人月/:-]|st|nd|rd|th)[.．]?)/i;
-const PUNCTUATION = /[,，、､。;；:：/／|｜()（）[\]［］【】「」『』<>＜＞《》〈〉"…→]|\s[-–—－]\s/;
+const PUNCTUATION = /[,，、､。;；:：/／|｜()（）[\]［］【】「」『』<>＜＞《》〈〉"…→]|\s[-–—－]\s/g;
 const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f|\u20e3/g;
 /** A grade typed straight after a name. Two characters come first, so 田中3年 stays 田中's. */
 const JOINED_GRADE =
@@ -20,16 +21,17 @@ const SEPARATING_DOT = /[・･](?![ァ-ヶｦ-ﾝ])|([^ァ-ーｦ-ﾟ])[・･]
 const LONGEST_PHRASE = 4;
 
 /** Splits a line as people type one, such as "1. 山田 太郎（小3）鉦と太鼓". */
-export function splitLine(line: string): Part[] {
+export const splitLine = cached((line: string): readonly Part[] => {
   const text = withoutBullet(line.replace(EMOJI, ' '));
-  return text.replace(SEPARATING_DOT, '$1、').split(PUNCTUATION).flatMap(splitPhrase);
-}
+  const phrases = text.replace(SEPARATING_DOT, '$1\n').replace(PUNCTUATION, '\n').split('\n');
+  return phrases.flatMap(splitPhrase);
+});
 
 export function withoutBullet(line: string): string {
   return line.replace(BULLET, '').replace(NUMBERING, '');
 }
 
-function splitPhrase(phrase: string): Part[] {
+const splitPhrase = cached((phrase: string): readonly Part[] => {
   const words = wordsOf(phrase);
   const parts: Part[] = [];
   for (let start = 0; start < words.length;) {
@@ -46,7 +48,7 @@ function splitPhrase(phrase: string): Part[] {
   return parts
     .map(({ kind, text }) => ({ kind, text: kind === 'text' ? withoutNoise(text) : text.trim() }))
     .filter(({ text }) => text !== '');
-}
+});
 
 /** Each word keeps the space after it, so that a name is put together again as it was typed. */
 function wordsOf(phrase: string): string[] {
@@ -81,7 +83,6 @@ function isNameThatLooksLikeRole([word = '', next = '']: readonly string[], prev
 
 /** Drops phone numbers, stray marks, and labels such as the 学年 of "学年：小3". */
 function withoutNoise(text: string): string {
-  const isLabel = (word: string) => readHeading(word)?.exact && !isPlainlyRoles(word);
   const isNoise = (word: string) => !hasLetters(word) || isOtherDetail(word) || isLabel(word);
   return (text.match(/\S+\s*/g) ?? [])
     .filter((word) => !isNoise(word))

@@ -46,6 +46,7 @@ describe('whose names a column holds is asked', () => {
       'お名前,お子様のお名前,学年,担当',
       '山田 花子,山田 太郎,小3,鉦',
     ],
+    ['with kana well ahead of the kanji', '', 'やまだ たろう,小3,鉦,山田 花子'],
     ['with readings and no names', 'ふりがな,学年,担当', 'やまだ たろう,小3,鉦'],
   ])('%s', (_, headings, row) => {
     expect(read(headings, row)).toEqual(['2? whichName']);
@@ -93,9 +94,22 @@ test('with no headings, the reading may stand apart from the name', () => {
   expect(read('山田 太郎,小3,鉦,やまだ たろう')).toEqual([TARO_READ]);
 });
 
+test('with no headings, notes ahead of the names are not taken for them', () => {
+  expect(read('午後から,山田 太郎,小3,鉦', ',髙橋 花,中1,太鼓', ',山﨑 蓮,中2,太鼓')).toContain(
+    TARO,
+  );
+});
+
 test('a reading in the row above the name is not a second person', () => {
   expect(read('ふりがな,学年,担当', '氏名,,', 'やまだ たろう,小3,鉦', '山田 太郎,,')).toEqual([
     TARO_READ,
+  ]);
+});
+
+test('a title that mentions ふりがな does not make a name in kana a reading', () => {
+  expect(read('ふりがな順', '氏名,学年,担当', 'はな,小1,鉦', '山田 太郎,小3,鉦')).toEqual([
+    'はな/E1/bell',
+    TARO,
   ]);
 });
 

@@ -10,6 +10,7 @@ import { filled } from './rows';
 
 const WITH_ASIDE = /^([^(（]+)[(（]([^)）]+)[)）]$/;
 const LATIN = /^[ -ɏ]+$/;
+const MAY_BE_READING: readonly (Field | null)[] = [null, 'reading', 'lookalike'];
 
 /** A list with no column for the reading or the grade may have it in brackets after the name. */
 export function readName(cells: readonly Cell[]): Naming & { gradeText: string } {
@@ -25,9 +26,11 @@ export function readName(cells: readonly Cell[]): Naming & { gradeText: string }
 }
 
 export function doubtsAboutName(name: string, cells: readonly Cell[]): Doubts {
-  const whichName = cells.flatMap(({ field, text }, i) =>
-    field === 'maybeName' ? { name: text, reading: asReading(cells[i + 1]) } : [],
-  );
+  const candidates = cells.filter(({ field }) => field === 'maybeName');
+  const whichName = candidates.map((cell) => ({
+    name: cell.text,
+    reading: readingFor(cell, cells),
+  }));
   if (whichName.length > 0) return { whichName };
   return { name: isGarbled(name) || isSeveralNames(name) || mayBeOneName(name, cells) };
 }
@@ -45,9 +48,15 @@ function readingIn(cells: readonly Cell[]): string {
   return hasLetters(reading) && !isGarbled(reading) ? reading : '';
 }
 
-function asReading(cell: Cell | undefined): string {
-  const isFree = cell && [null, 'reading', 'lookalike'].includes(cell.field);
-  return isFree && isKana(cell.text) ? cell.text : '';
+/** The kana that follows this name, or else a rival name in kana. */
+function readingFor(name: Cell, cells: readonly Cell[]): string {
+  const next = cells.filter(
+    ({ index, field }) => index === name.index + 1 && MAY_BE_READING.includes(field),
+  );
+  const rivals = cells.filter(
+    (cell) => cell !== name && cell.field === 'maybeName' && cell.heading === '',
+  );
+  return [...next, ...rivals].find(({ text }) => isKana(text))?.text ?? '';
 }
 
 /** With no headings, さくら beside 山田 may be the given name rather than the reading. */

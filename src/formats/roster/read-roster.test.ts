@@ -31,6 +31,10 @@ test.each([
   expect(await readFile(bytes)).toEqual(['髙﨑 花/ﾀｶｻｷ ﾊﾅ/E6/bell']);
 });
 
+test('a file may hold a single name', async () => {
+  expect(await readFile(Buffer.from('林'))).toEqual(['1? noGrade noRoles']);
+});
+
 describe('a workbook', () => {
   test('gives the list behind its cover sheet, with the row numbers that Excel shows', async () => {
     const inCsv = await readFile(fixture('clean.csv'));

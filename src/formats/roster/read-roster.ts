@@ -1,6 +1,7 @@
 import Encoding from 'encoding-japanese';
 import type { Entry } from '../../domain/roster/entry';
 import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS, type RosterRefusal } from '../../domain/roster/refusal';
+import { clearCaches } from './cached';
 import { asTyped, splitOwnCsv } from './own-csv';
 import { isDescribed, readEntries } from './read-entries';
 import { toRows, type Grid, type Row } from './rows';
@@ -23,8 +24,8 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Control codes, half a character, or a UTF-16 line end with its two bytes the wrong way round. */
 const NOT_TEXT = /[\u0000-\u0008\u000e-\u0019\u001b-\u001f\u007f\p{Cs}\u0a00]/u;
-/** Letters that a name is written in, and no stray signs. */
-const ONLY_WORDS = /^[\p{L}\p{M}\s.,'’・-]{2,}$/u;
+const JAPANESE_WORDS = /^[ぁ-ー々\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{2ffff}\s]+$/u;
+const OTHER_WORDS = /^[\p{L}\p{M}\s.,'’-]{2,}$/u;
 const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
 
 export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
@@ -54,11 +55,10 @@ export function readRosterText(text: string): RosterResult {
   return readSheets([{ name: '', grid: splitText(text) }]);
 }
 
-/** Any few bytes read as a name. A file must give a grade or a role, or else more than one name. */
+/** Any few bytes read as a name. With no grade or role in it, a file has to show real words. */
 function isScrap({ entries }: RosterList): boolean {
-  return (
-    !entries.some(isDescribed) && entries.filter(({ name }) => ONLY_WORDS.test(name)).length < 2
-  );
+  if (entries.some((entry) => isDescribed(entry) || JAPANESE_WORDS.test(entry.name))) return false;
+  return entries.filter(({ name }) => OTHER_WORDS.test(name)).length < 2;
 }
 
 function readOwnCsv(grid: Grid): RosterResult {
@@ -74,6 +74,7 @@ function readSheets(sheets: readonly Sheet[]): RosterResult {
     const rows = toRows(grid);
     if (rows.length > MAX_ROSTER_ROWS || rows.some(isTooLong)) return refuse('tooLarge');
     const entries = readEntries(rows, name);
+    clearCaches();
     if (entries.length > MAX_ROSTER_ROWS) return refuse('tooLarge');
     lists.push({ sheet: name, entries });
   }

@@ -3,9 +3,9 @@ import { readRoles } from './role-words';
 
 const SPELLINGS = {
   bell: '鉦|鐘|かね|カネ|ｶﾈ|摺鉦|すり鉦|当たり鉦|チャンチキ|鉦（かね）|鉦のみ|Bell|kane',
-  drum: '太鼓|たいこ|ﾀｲｺ|小太鼓|こだいこ|締太鼓|締め太鼓|附締太鼓|太鼓（小）|Drums|small drum|shime-daiko|taiko',
+  drum: '太鼓|たいこ|ﾀｲｺ|小太鼓|こだいこ|締太鼓|締め太鼓|附締太鼓|附締|太鼓（小）|Drums|small drum|shime-daiko|taiko',
   largeDrum:
-    '大太鼓|おおだいこ|ｵｵﾀﾞｲｺ|大だいこ|太鼓（大）|大胴|Large drum|largeDrum|big drum|odaiko|Ō-daiko',
+    '大太鼓|おおだいこ|ｵｵﾀﾞｲｺ|大だいこ|太鼓（大）|大胴|長胴太鼓|Large drum|largeDrum|big drum|odaiko|Ō-daiko',
 };
 
 describe.each(Object.entries(SPELLINGS))('%s', (role, spellings) => {

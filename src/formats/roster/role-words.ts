@@ -1,5 +1,6 @@
 import { searchKey } from '../../domain/names';
 import { ROLES, type Role } from '../../domain/roles';
+import { cached } from './cached';
 
 // The patterns here match a search key: lower case, half-width, in hiragana and without spaces.
 
@@ -22,7 +23,7 @@ const JOINING_WORDS =
 /** `understood` is false if the text says more than these roles, such as 笛 or 太鼓以外. */
 export type RolesRead = Readonly<{ roles: readonly Role[]; understood: boolean }>;
 
-export function readRoles(text: string): RolesRead {
+export const readRoles = cached((text: string): RolesRead => {
   let rest = searchKey(text);
   if (EVERY_ROLE.test(rest)) return { roles: ROLES, understood: true };
   if (rest === '' || NO_ROLE.test(rest)) return { roles: [], understood: true };
@@ -34,7 +35,7 @@ export function readRoles(text: string): RolesRead {
     rest = without;
   }
   return { roles: inOrder(found), understood: rest.replace(JOINING_WORDS, '') === '' };
-}
+});
 
 /** Whether the text names roles and says nothing else. */
 export function isPlainlyRoles(text: string): boolean {

@@ -6,6 +6,8 @@ export type Sampled = {
   readonly index: number;
   readonly heading: string;
   readonly cells: readonly string[];
+  /** Most rows leave it blank, as they do a column of notes. */
+  readonly isSparse: boolean;
 };
 
 export function unknown(columns: readonly Sampled[]): Sampled[] {
@@ -14,4 +16,8 @@ export function unknown(columns: readonly Sampled[]): Sampled[] {
 
 export function mostly({ cells }: Sampled, test: (cell: string) => boolean): boolean {
   return cells.filter(test).length > cells.length / 2;
+}
+
+export function hasRepeats({ cells }: Sampled): boolean {
+  return new Set(cells).size < cells.length;
 }

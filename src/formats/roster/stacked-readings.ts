@@ -48,5 +48,6 @@ function join(upper: readonly string[], lower: Row, column: number): Row {
 }
 
 function heads(field: Field, cell: string): boolean {
-  return readHeading(cell)?.field === field;
+  const heading = readHeading(cell);
+  return heading?.field === field && heading.exact;
 }
