@@ -39,7 +39,8 @@ describe('merging members', () => {
 
   test('counts what would be added and updated', () => {
     const incoming = [aMember('Aoi', { updatedAt: LATER }), aMember('Ben'), ...someMembers(2)];
-    expect(countNews([aMember('Aoi'), aMember('Ben')], incoming)).toEqual({ added: 2, updated: 1 });
+    const own = [aMember('Aoi'), aMember('Ben')];
+    expect(countNews(own, mergeMembers(own, incoming).members)).toEqual({ added: 2, updated: 1 });
   });
 });
 
@@ -89,6 +90,11 @@ describe('merging tables', () => {
   test('keeps the pairs when the newer copy descends from a family copy', () => {
     const edited = { ...familyCopy, source: 'imported', updatedAt: LATER } as const;
     expect(mergeTables([ownTable], [edited])).toEqual([{ ...ownTable, updatedAt: LATER }]);
+  });
+
+  test("gives the phone's newer family copy the source and pairs of the original", () => {
+    const edited = { ...familyCopy, source: 'imported', updatedAt: LATER } as const;
+    expect(mergeTables([edited], [ownTable])).toEqual([{ ...ownTable, updatedAt: LATER }]);
   });
 });
 

@@ -22,10 +22,19 @@ export function isNewer(one: Dated, other: Dated): boolean {
 export function merge(own: GroupData, incoming: GroupData): Merged {
   const { members, markedNames } = markSameNames(own.members, news(own.members, incoming.members));
   const ownTables = byId(own.tables);
-  const tables = news(own.tables, incoming.tables).map((table) =>
-    table.source === 'imported' ? receivedTable(table, ownTables.get(table.id)) : table,
-  );
+  const tables = incoming.tables
+    .map((table) => mergeCopies(ownTables.get(table.id), table))
+    .filter((table) => table !== ownTables.get(table.id));
   return { members: put(own.members, members), tables: put(own.tables, tables), markedNames };
+}
+
+/** An imported copy may be one for families, so on either side it never costs a table its pairs. */
+function mergeCopies(own: RotationTable | undefined, incoming: RotationTable): RotationTable {
+  if (!own || isNewer(incoming, own)) {
+    return incoming.source === 'imported' ? receivedTable(incoming, own) : incoming;
+  }
+  const bringsOriginal = own.source === 'imported' && incoming.source === 'local';
+  return bringsOriginal ? receivedTable(own, incoming) : own;
 }
 
 /**
@@ -47,11 +56,11 @@ export function exceededLimit(data: Record<CountLimit, readonly unknown[]>): Cou
 
 export type MergeCounts = Readonly<{ added: number; updated: number }>;
 
-/** What a merge would do to one of the two lists. */
-export function countNews(own: readonly Dated[], incoming: readonly Dated[]): MergeCounts {
-  const taken = news(own, incoming);
-  const added = put(own, taken).length - own.length;
-  return { added, updated: taken.length - added };
+/** What a merge does to one of the two lists. */
+export function countNews(own: readonly Dated[], merged: readonly Dated[]): MergeCounts {
+  const kept = new Set(merged);
+  const updated = own.filter((item) => !kept.has(item)).length;
+  return { added: merged.length - own.length, updated };
 }
 
 function byId<T extends Dated>(items: readonly T[]): Map<string, T> {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { countNews, type GroupData } from '../../domain/merge';
+import { countNews, merge, type GroupData } from '../../domain/merge';
 import type { Transfer } from '../../formats/files/app-file';
 import type { Strings } from '../../i18n/strings';
 import { useApp } from '../../state/app-context';
@@ -56,8 +56,9 @@ export function describeContents(
 
 function mergeQuestion(own: GroupData, incoming: GroupData, t: Strings) {
   const words = t.files.transfer;
+  const merged = merge(own, incoming);
   const lines = (['members', 'tables'] as const).map((list) => {
-    const { added, updated } = countNews(own[list], incoming[list]);
+    const { added, updated } = countNews(own[list], merged[list]);
     return words.mergeCounts(t.common.tabs[list], added, updated);
   });
   return { title: words.confirmMerge, message: lines.join('\n'), action: words.merge };
