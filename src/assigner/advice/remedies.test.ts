@@ -28,6 +28,12 @@ test('only as many left-out members are included as it takes, and only with the 
   expect(changes[0]).toEqual({ kind: 'include', memberIds: ['Ben', 'Chie'] });
 });
 
+test("an inactive member isn't offered for inclusion", () => {
+  const leftOut = [aMember('Aoi', { inactive: true }), aMember('Ben')];
+  const changes = changesFor(someMembers(3), { required: drums(2), minRest: 1 }, leftOut);
+  expect(changes[0]).toEqual({ kind: 'include', memberIds: ['Ben'] });
+});
+
 describe('doing without the large drum', () => {
   const rules = { required: { bell: 0, drum: 1, largeDrum: 1 }, minRest: 1 };
   const drummers = someMembers(2, { roles: ['drum'] });
