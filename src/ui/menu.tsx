@@ -20,7 +20,7 @@ export function Menu({ title, items, onClose }: Props) {
 
   function choose(item: MenuItem) {
     onClose();
-    item.onPress();
+    return item.onPress();
   }
 
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MAX_TABLES } from '../../src/domain/limits';
 import { aTable } from '../support/builders';
 import { launchApp, restartApp, savedData } from '../support/launch-app';
-import { performAction, press, type } from '../support/person';
+import { doublePress, performAction, press, type } from '../support/person';
 
 const lineUps = [{ bell: ['Aoi'] }, { bell: ['Ben'] }, { bell: ['Aoi'] }];
 const summer = aTable(lineUps, { title: 'Summer', eventDate: '2026-07-18' });
@@ -78,6 +78,13 @@ test('Duplicate saves a copy with the same turns', async () => {
     summer,
     { title: 'Summer (copy)', turns: summer.turns },
   ]);
+});
+
+test('a double tap on Duplicate makes one copy', async () => {
+  const { phone } = await launchApp({ tables: [summer] });
+  await press('Actions for Summer');
+  await doublePress('Duplicate');
+  expect((await savedData(phone)).tables).toHaveLength(2);
 });
 
 test('Duplicate names the limit when the phone is full', async () => {
