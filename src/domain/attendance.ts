@@ -65,7 +65,8 @@ export function toReplanDraft(
   };
 }
 
-function deletedIds(table: RotationTable, members: readonly Member[]): string[] {
+/** The table's people who are no longer in the member list. */
+export function deletedIds(table: RotationTable, members: readonly Member[]): string[] {
   const listed = new Set(candidatesFor(table, members).map(({ id }) => id));
   return table.rules.memberIds.filter((id) => !listed.has(id));
 }

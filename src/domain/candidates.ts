@@ -14,21 +14,28 @@ export type Candidate = Person &
     /** Picking them makes them change places with the slot's occupant. */
     inTurn: boolean;
     broken: readonly RuleName[];
+    /** They are still in the table, but no longer in the member list. */
+    deleted: boolean;
   }>;
 
-export function isEligible({ inTurn, broken }: Candidate): boolean {
-  return !inTurn && broken.length === 0;
+export function isEligible(candidate: Candidate): boolean {
+  return objections(candidate) === 0;
 }
 
 /**
  * Everyone but the slot's occupant. The eligible come first, then those with the least against
  * them, and among equals whoever is furthest below a fair share.
  */
-export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candidate[] {
+export function candidatesForSlot(
+  table: RotationTable,
+  at: SlotAddress,
+  deletedIds: readonly string[] = [],
+): Candidate[] {
   const slot = slotAt(table, at);
   if (!slot) return [];
   // The occupant makes way, so they keep nobody out of the turn.
   const players = toPlayers(table.memberSnapshot, table.rules, clearSlot(table, at).turns);
+  const deleted = new Set(deletedIds);
   const candidates = peopleOf(table).flatMap((person) => {
     const player = players.get(person.id);
     if (!player || person.id === slot.memberId) return [];
@@ -37,6 +44,7 @@ export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candid
       turns: player.roleIn.flatMap((role, turn) => (role ? turn : [])),
       inTurn: isInTurn(player, at.turn),
       broken: brokenRules(player, at.turn, slot.role, table.rules),
+      deleted: deleted.has(person.id),
     };
   });
   const { members } = statisticsOf(table, table.rules.balanceWith);
@@ -47,6 +55,6 @@ export function candidatesForSlot(table: RotationTable, at: SlotAddress): Candid
 }
 
 /** Changing places counts for less than any broken rule. */
-function objections({ inTurn, broken }: Candidate): number {
-  return broken.length + (inTurn ? 0.5 : 0);
+function objections({ inTurn, broken, deleted }: Candidate): number {
+  return broken.length + (deleted ? 1 : 0) + (inTurn ? 0.5 : 0);
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { aMember, aTable, someMembers } from '../support/builders';
+import { launchApp } from '../support/launch-app';
 import { press, type } from '../support/person';
 import { openTable, savedLineUps, spokenSlots } from '../support/turn-pager';
 
@@ -19,6 +20,13 @@ describe('the picker', () => {
   it('starts with whoever has played least, and says how often', async () => {
     await openPicker(aTable(aoiThenBen, { members }));
     expect(candidates()).toEqual(['Chie, 0 turns', 'Ben, 1 turn']);
+  });
+
+  it("doesn't start with a deleted member, however little they played", async () => {
+    const tables = [aTable(aoiThenBen, { members })];
+    await launchApp({ members: members.slice(0, 2), tables, at: '/tables/table/edit' });
+    await press(spokenSlots()[0]);
+    expect(candidates()).toEqual(['Ben, 1 turn', '(removed) Chie, 0 turns']);
   });
 
   it.each([

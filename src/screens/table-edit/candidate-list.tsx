@@ -1,6 +1,8 @@
 import { memo, useMemo, type ReactNode } from 'react';
+import { deletedIds } from '../../domain/attendance';
 import { candidatesForSlot, isEligible, type Candidate } from '../../domain/candidates';
 import type { RotationTable, SlotAddress } from '../../domain/table';
+import { useStore } from '../../state/app-context';
 import { Badge } from '../../ui/badge';
 import { PeopleList } from '../../ui/people-list';
 import { Text } from '../../ui/text';
@@ -18,9 +20,14 @@ type Props = {
 
 export function CandidateList({ table, at, intro, onPick }: Props) {
   const { nameOf } = useTableNames(table);
+  const { members } = useStore();
   const candidates = useMemo(
-    () => candidatesForSlot(table, at).map((person) => ({ ...person, name: nameOf(person.id) })),
-    [table, at, nameOf],
+    () =>
+      candidatesForSlot(table, at, deletedIds(table, members)).map((person) => ({
+        ...person,
+        name: nameOf(person.id),
+      })),
+    [table, at, members, nameOf],
   );
   return (
     <PeopleList
