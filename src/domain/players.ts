@@ -19,13 +19,16 @@ export function toPlayers(
   rules: RuleSet,
   turns: readonly Turn[],
 ): Map<string, Player> {
+  // On Hermes, copying an array is several times quicker than filling one.
+  const neverAway = new Array<boolean>(rules.turnCount).fill(false);
+  const noRoles = new Array<Role | null>(rules.turnCount).fill(null);
   const players = new Map<string, Player>();
   for (const { id, roles } of people) {
     players.set(id, {
       id,
       canPlay: perRole((role) => roles.includes(role)),
-      awayIn: new Array<boolean>(rules.turnCount).fill(false),
-      roleIn: new Array<Role | null>(rules.turnCount).fill(null),
+      awayIn: neverAway.slice(),
+      roleIn: noRoles.slice(),
       keptApartFrom: [],
     });
   }
