@@ -86,7 +86,8 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1 },
+  // If it could shrink too, a phone would ignore its basis, and the row would never wrap.
+  label: { flexGrow: 1, maxWidth: '100%' },
   buttons: { marginLeft: 'auto', maxWidth: '100%' },
   value: { minWidth: 0.75 * SIZE.target, fontVariant: ['tabular-nums'] },
 });

@@ -67,7 +67,8 @@ export function ColumnHeadings() {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1 },
+  // If it could shrink too, a phone would ignore its basis, and the row would never wrap.
+  name: { flexGrow: 1 },
   numbers: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
   cell: { alignItems: 'center', flexShrink: 1 },
   headings: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
