@@ -19,7 +19,10 @@ const MUTED = '#43475F';
 const RULE = '#8E93A9';
 const TINT = '#EEF0F6';
 
-/** Nothing that holds users' text has a fixed height or hides its overflow, so none is ever cut off. */
+/**
+ * Nothing that holds users' text has a fixed height or hides its overflow, so none is ever cut off.
+ * The body needs its width: iOS lays a page out 7% too large, and then shrinks what is too wide to fit.
+ */
 export const STYLE = markup`<style>
   @page { size: A4; margin: ${MARGIN}pt }
   * { box-sizing: border-box; margin: 0; padding: 0 }
