@@ -23,7 +23,7 @@ dialog :is(button, input) {
   font: inherit;
 }
 
-/* The app marks the field that has the keyboard itself. */
-:is(input, textarea):not(dialog *) {
+/* The app marks the field that has the keyboard itself, and a backdrop needs no ring. */
+:is(input, textarea, [tabindex='-1']):not(dialog *) {
   outline: none;
 }

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: BORDER.thin,
   },

@@ -75,5 +75,11 @@ export function DateField({ mode, value, onChange, ...words }: Props) {
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: SPACE.s,
+  },
 });

@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, ...frame }: HeadingProps & FrameProps) {
         onAccessibilityEscape={onClose}
         style={[styles.fills, { backgroundColor: colors.background, paddingTop }]}
       >
-        <SheetHeading title={title} onClose={onClose} />
+        <SheetHeading closeFirst title={title} onClose={onClose} />
         <Divider />
         {/* A sheet that opens from a footer isn't bound by the footer's limit. */}
         <TextScale>
@@ -39,10 +39,15 @@ export function Sheet({ title, onClose, ...frame }: HeadingProps & FrameProps) {
   );
 }
 
-export function SheetHeading({ title, onClose }: HeadingProps) {
+/** `closeFirst` puts the close button where a screen's header has it. */
+export function SheetHeading({
+  title,
+  onClose,
+  closeFirst,
+}: HeadingProps & { closeFirst?: boolean }) {
   const { common } = useStrings();
   return (
-    <Row style={styles.heading}>
+    <Row style={[styles.heading, closeFirst && styles.closeFirst]}>
       <TextScale most={TEXT_SCALE.bar}>
         <Text role="heading" variant="title" numberOfLines={2} style={styles.fills}>
           {title}
@@ -56,4 +61,5 @@ export function SheetHeading({ title, onClose }: HeadingProps) {
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   heading: { padding: SPACE.s, paddingLeft: SPACE.l },
+  closeFirst: { flexDirection: 'row-reverse', paddingLeft: SPACE.xs },
 });

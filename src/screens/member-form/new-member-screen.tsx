@@ -64,4 +64,4 @@ function NewMemberForm({ previous, onAddAnother }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' }, save: { minWidth: '40%' } });
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' }, save: { minWidth: '32%' } });

@@ -9,10 +9,12 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 
 export const MemberRow = memo(function MemberRow({ member }: { member: Member }) {
   const { common, members: words } = useStrings();
+  const largeText = useLargeText();
   const { id, name, reading, inactive } = member;
   const grade = common.grades[member.grade];
   const roles = ROLES.filter((role) => member.roles.includes(role));
@@ -25,7 +27,7 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
       style={styles.row}
     >
       <Row fills wraps>
-        <Column gap="xs" fills style={styles.facts}>
+        <Column gap="xs" fills style={largeText && styles.fullWidth}>
           <Row wraps style={styles.names}>
             <Text variant="strong" color={inactive ? 'muted' : 'text'}>
               {name}
@@ -54,7 +56,7 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.s },
-  // With large text, a long grade goes below rather than squeeze the name.
-  facts: { minWidth: '55%' },
+  // With large text, the grade goes below rather than squeeze the name.
+  fullWidth: { minWidth: '100%' },
   names: { rowGap: 0 },
 });

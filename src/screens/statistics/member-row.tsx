@@ -6,7 +6,6 @@ import type { Person } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { standsOut, type MemberStatistics } from '../../domain/statistics';
 import type { Strings } from '../../i18n/strings';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -14,6 +13,8 @@ import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Columns } from './columns';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 type Props = {
   tableId: string;
@@ -46,13 +47,7 @@ export const MemberRow = memo(function MemberRow({ tableId, person, counts, reas
       {largeText ? (
         <>
           <Text variant="strong">{person.name}</Text>
-          <Row wraps style={styles.inWords}>
-            {inWords.map((count) => (
-              <Text key={count} variant="detail">
-                {count}
-              </Text>
-            ))}
-          </Row>
+          <Text variant="detail">{t.common.list(inWords.map(onOneLine))}</Text>
         </>
       ) : (
         <CountColumns person={person} counts={counts} />
@@ -128,6 +123,10 @@ function countsInWords(counts: MemberStatistics, { common, statistics: words }: 
   ];
 }
 
+function onOneLine(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE);
+}
+
 function notesOn(
   counts: MemberStatistics,
   reason: StandOutReason | undefined,
@@ -150,7 +149,7 @@ function reasonText(reason: StandOutReason, { common, statistics: { reasons } }:
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-  inWords: { columnGap: SPACE.xl, rowGap: 0 },
+
   bar: { flexDirection: 'row', gap: SPACE.xxs, height: SPACE.s },
   part: { borderRadius: RADIUS.tag },
 });

@@ -2,6 +2,7 @@ import type { RotationTable } from '../../domain/table';
 import { useStore } from '../../state/app-context';
 import { historyOf } from '../../state/table-actions';
 import { Screen } from '../../ui/screen';
+import { useLargeText } from '../../ui/use-large-text';
 import { HistoryButtons } from '../turn-pager/history-buttons';
 import { PagerControls } from '../turn-pager/pager-controls';
 import { TableProblems } from '../turn-pager/table-problems';
@@ -15,6 +16,8 @@ export function TableDetailScreen({ table }: { table: RotationTable }) {
   const paging = usePaging(table);
   const { past, future } = historyOf(useStore(), table.id);
   const hasHistory = past.length + future.length > 0;
+  const largeText = useLargeText();
+  const facts = <TableFacts table={table} />;
 
   return (
     <Screen
@@ -34,10 +37,10 @@ export function TableDetailScreen({ table }: { table: RotationTable }) {
         header={
           <>
             <TableProblems table={table} />
-            <TableFacts table={table} />
+            {!largeText && facts}
           </>
         }
-        renderPage={(turn) => <TurnPage table={table} turn={turn} />}
+        renderPage={(turn) => <TurnPage table={table} turn={turn} footnote={largeText && facts} />}
       />
     </Screen>
   );

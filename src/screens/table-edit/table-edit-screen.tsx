@@ -4,9 +4,11 @@ import { addSlot, hasRoomForSlot, newSlotPosition } from '../../domain/edits';
 import type { Role } from '../../domain/roles';
 import type { RotationTable, SlotAddress, Turn } from '../../domain/table';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { HistoryButtons } from '../turn-pager/history-buttons';
 import { PagerControls } from '../turn-pager/pager-controls';
@@ -23,6 +25,7 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
   const words = useStrings().table;
   const paging = usePaging(table);
   const edit = useEdit(table);
+  const largeText = useLargeText();
   const [openSlot, setOpenSlot] = useState<SlotAddress | null>(null);
   const [turnToLabel, setTurnToLabel] = useState<Turn | null>(null);
 
@@ -32,30 +35,27 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
     );
   }
 
+  const hint = (
+    <Text variant="detail" color="muted">
+      {words.edit.hint}
+    </Text>
+  );
+
   const renderPage = (turn: Turn) => (
     <TurnPage
       table={table}
       turn={turn}
       onPressSlot={setOpenSlot}
-      headingAction={
-        <Button
-          kind="quiet"
-          icon="place"
-          label={words.label.button}
-          spokenLabel={turn.label ? words.label.change : words.label.add}
-          onPress={() => setTurnToLabel(turn)}
-        />
-      }
+      headingAction={<PlaceButton turn={turn} onPress={() => setTurnToLabel(turn)} />}
       slotsAction={hasRoomForSlot(turn) && <AddSlot onAdd={(role) => addAndOpen(turn, role)} />}
+      footnote={largeText && hint}
     />
   );
 
   const header = (
     <>
       <TableProblems table={table} />
-      <Text variant="detail" color="muted">
-        {words.edit.hint}
-      </Text>
+      {!largeText && hint}
     </>
   );
 
@@ -78,6 +78,15 @@ export function TableEditScreen({ table }: { table: RotationTable }) {
         />
       )}
     </Screen>
+  );
+}
+
+function PlaceButton({ turn, onPress }: { turn: Turn; onPress(): void }) {
+  const words = useStrings().table.label;
+  const spoken = turn.label ? words.change : words.add;
+  if (useLargeText()) return <IconButton icon="place" label={spoken} onPress={onPress} />;
+  return (
+    <Button kind="quiet" icon="place" label={words.button} spokenLabel={spoken} onPress={onPress} />
   );
 }
 

@@ -10,7 +10,6 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SIZE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Reasons } from './reasons';
@@ -99,11 +98,12 @@ const SlotView = memo(function SlotView(props: ViewProps) {
 
 function Occupant({ person }: Pick<Props, 'person'>) {
   const { common } = useStrings();
-  const largeText = useLargeText();
   return person ? (
-    <Row wraps={largeText} style={styles.occupant}>
-      <Text variant="name">{person.name}</Text>
-      <Text variant="detail" color="muted" style={styles.grade}>
+    <Row wraps style={styles.occupant}>
+      <Text variant="name" style={styles.name}>
+        {person.name}
+      </Text>
+      <Text variant="detail" color="muted">
         {common.grades[person.grade]}
       </Text>
     </Row>
@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   },
   fills: { flex: 1 },
   occupant: { alignItems: 'baseline', rowGap: 0 },
-  grade: { flexShrink: 0 },
+  name: { maxWidth: '100%' },
 });

@@ -22,9 +22,18 @@ type Props = {
   headingAction?: ReactNode;
   /** Goes under the last slot. */
   slotsAction?: ReactNode;
+  /** Goes last. For what large text leaves no room for above the pages. */
+  footnote?: ReactNode;
 };
 
-export function TurnPage({ table, turn, onPressSlot, headingAction, slotsAction }: Props) {
+export function TurnPage({
+  table,
+  turn,
+  onPressSlot,
+  headingAction,
+  slotsAction,
+  footnote,
+}: Props) {
   const { common } = useStrings();
   const { people } = useTableNames(table);
   const resting = new Set(restingIds(table.rules, turn));
@@ -49,6 +58,7 @@ export function TurnPage({ table, turn, onPressSlot, headingAction, slotsAction 
       {slotsAction}
       <NameGroup title={common.resting} people={people.filter(({ id }) => resting.has(id))} />
       <NameGroup title={common.away} people={people.filter(({ id }) => away.has(id))} />
+      {footnote}
     </ScrollView>
   );
 }
