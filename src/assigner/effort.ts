@@ -7,12 +7,16 @@ export type Work<Result = void> = Generator<void, Result>;
 const SLICE = 5_000;
 const LIMIT = 3_000_000;
 
+export function effortLeft(board: Board): number {
+  return LIMIT - board.effort;
+}
+
 /** Work done without a gain. A large table runs out of effort first, and a small one of rounds. */
 export type Patience = Readonly<{ effort: number; rounds: number }>;
 
 export function shouldGiveUp(board: Board, inVain: Patience, patience: Patience): boolean {
   return (
-    board.effort > LIMIT || inVain.effort > patience.effort || inVain.rounds >= patience.rounds
+    effortLeft(board) <= 0 || inVain.effort > patience.effort || inVain.rounds >= patience.rounds
   );
 }
 

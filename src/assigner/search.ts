@@ -1,8 +1,8 @@
 import type { Board } from './board';
 import { copyOf, isBetter, type Figure } from './cost';
-import { shouldGiveUp, type Patience, type Work } from './effort';
+import { effortLeft, shouldGiveUp, type Patience, type Work } from './effort';
 import { drift } from './moves/drift';
-import { negotiate } from './moves/negotiation';
+import { canAffordToNegotiate, negotiate } from './moves/negotiation';
 import { repair } from './moves/repair';
 import { shake } from './moves/shake';
 import { settleByCounting, settleClaims, type Claims } from './proof/claims';
@@ -24,7 +24,7 @@ const SHAKES_PER_DRIFT = 3;
 /** Makes small moves for as long as they gain, or until `isDone` after a gain. */
 function* walk(board: Board, isDone = () => false): Work {
   let idle = 0;
-  while (idle < IDLE_DRIFTS) {
+  while (idle < IDLE_DRIFTS && effortLeft(board) > 0) {
     const before = copyOf(board.cost);
     yield* drift(board);
     for (let count = 0; count < SHAKES_PER_DRIFT; count++) yield* shake(board);
@@ -63,7 +63,7 @@ export function* search(board: Board, goal: Goal): Work<Figure[]> {
   let lastGain = { effort: board.effort, round: 0 };
   for (let round = 0; unproved.length > 0; round++) {
     const before = copyOf(board.cost);
-    if (round % 2 === 0) yield* walk(board, isDone);
+    if (round % 2 === 0 || !canAffordToNegotiate(board)) yield* walk(board, isDone);
     else yield* leap(board, shouldLeapFairly(unproved, round));
     if (isBetter(board.cost, before)) lastGain = { effort: board.effort, round };
     yield* settleClaims(board, claims);

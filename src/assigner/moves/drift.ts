@@ -1,24 +1,30 @@
 import { sumOf } from '../../domain/sum';
-import type { Board } from '../board';
+import { hasRoom, type Board } from '../board';
 import type { Work } from '../effort';
 import { pick } from '../random';
 import { checkpoint, undoIfWorse } from '../steps';
 import { exchange } from './exchange';
+import { repack } from './repack';
 import { neediestFirst } from './repair';
 
+const EFFORT_PER_SLOT = 25;
+
 /**
- * Tries one random exchange for every two slots, mostly for those below their share, and keeps
- * each that does no harm. They are cheap, and open the way for new chains.
+ * Tries random exchanges and repackings, mostly for those below their share, and keeps each that
+ * does no harm. They are cheap, and open the way for new chains.
  */
 export function* drift(board: Board): Work {
   const { sections, random } = board;
   const ranked = neediestFirst(board);
   const mostlyLow = () => random() * random() * random();
-  for (let left = sumOf(sections, ({ size }) => size) / 2; left > 0; left--) {
+  const end = board.effort + EFFORT_PER_SLOT * sumOf(sections, ({ size }) => size);
+  while (board.effort < end) {
     const musician = pick(ranked, mostlyLow);
     const section = pick(sections, random);
+    if (!musician || !section) return;
+    const move = hasRoom(section) && random() < 1 / 2 ? repack : exchange;
     const before = checkpoint(board);
-    if (musician && section) exchange(board, musician, section);
+    move(board, musician, section);
     undoIfWorse(board, before);
     board.effort += 5;
     yield;

@@ -1,5 +1,5 @@
 import { surplusOf, type Board } from '../board';
-import type { Work } from '../effort';
+import { effortLeft, type Work } from '../effort';
 import { chooseBestRow } from '../market/best-row';
 import { openMarket, type Bidder, type Job, type Market, type Opening } from '../market/market';
 import { shuffled } from '../random';
@@ -10,6 +10,7 @@ import { changesFor, clearBoard, tryToEnter } from '../steps';
 // Crowded sections pay less each round and meetings cost more, until the rows nearly fit together.
 
 const ROUNDS = 50;
+const EFFORT_PER_OPENING = 3;
 
 // Amounts of pay. Each taker of a job lowers its pay by 1 for the next.
 const TOP_WAGE = 5;
@@ -64,7 +65,7 @@ function chooseAgain(board: Board, bidder: Bidder, fairly: boolean): void {
     if (opening.chosen) turnsBehind--;
   }
   if (fairly) bonus.value += BONUS_PACE * (BONUS_PER_TURN_BEHIND * turnsBehind - bonus.value);
-  board.effort += 3 * openings.length;
+  board.effort += EFFORT_PER_OPENING * openings.length;
 }
 
 function movePrices({ jobs, meetings }: Market): void {
@@ -73,6 +74,11 @@ function movePrices({ jobs, meetings }: Market): void {
     job.wage.value = Math.min(wage, topWage(job, job.takers));
   }
   for (const { takers, fine } of meetings) if (takers > 1) fine.value += PRICE_STEP;
+}
+
+export function canAffordToNegotiate(board: Board): boolean {
+  const openings = board.musicians.length * board.sectionsIn.length;
+  return ROUNDS * EFFORT_PER_OPENING * openings < effortLeft(board);
 }
 
 /**

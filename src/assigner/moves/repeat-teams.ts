@@ -1,7 +1,9 @@
 import { hardestPace } from '../../domain/rules';
 import type { Board } from '../board';
+import { compareFullness } from '../cost';
 import type { Work } from '../effort';
-import { clearBoard, tryToEnter } from '../steps';
+import { checkpoint, clearBoard, returnTo, tryToEnter } from '../steps';
+import { fillGaps } from './repair';
 
 /**
  * The teams of one stint and its pause can always follow one another again. So this takes them from
@@ -17,10 +19,14 @@ export function* repeatTeams(board: Board): Work {
     .slice(from, from + period)
     .map((sections) => new Map(sections.map(({ role, players }) => [role, [...players]])));
 
+  const before = checkpoint(board);
   clearBoard(board);
   for (const section of board.sections) {
     const team = teams[(firstTeam + section.turn) % period];
     for (const musician of team?.get(section.role) ?? []) tryToEnter(board, musician, section);
     yield;
   }
+  yield* fillGaps(board);
+  // Evening such a table out again is a lot of work, which only a fuller table is worth.
+  if (compareFullness(board.cost, before.cost) >= 0) returnTo(board, before.step);
 }

@@ -1,5 +1,5 @@
 import type { Board } from '../board';
-import type { Work } from '../effort';
+import { effortLeft, type Work } from '../effort';
 import type { Bidder, Job, Market, Opening, Price } from '../market/market';
 import { heldJob, regretOf, setPrice, setRanges } from './regret';
 import type { Valuation } from './valuations';
@@ -70,7 +70,7 @@ export function* proveByPrices(board: Board, market: Market, valuation: Valuatio
 
   setRanges(market, valuation);
   let low = Infinity;
-  for (let stalled = 0; stalled < STALLED_ROUNDS; stalled++) {
+  for (let stalled = 0; stalled < STALLED_ROUNDS && effortLeft(board) > 0; stalled++) {
     const regret = yield* totalRegret(appease);
     // Prices moved during that round. Only a count at prices that stand still is a proof.
     if (regret < 2 * enough && (yield* totalRegret()) < enough) return true;
