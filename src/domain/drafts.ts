@@ -1,5 +1,6 @@
 import { refreshBalance } from './fair-share';
 import { peopleAmong, toPerson, type Member, type Person } from './member';
+import { addPairs, pairsAmong } from './pairs';
 import type { RotationTable, RuleSet } from './table';
 
 /** The part of a table that can change without making its turns anew. */
@@ -37,15 +38,24 @@ export function blankTable(group: Group): RotationTable {
 function startingRules({ members, tables }: Group): RuleSet {
   const { turnCount, required, minRest, maxConsecutive, forbiddenPairs } =
     newestLocalTable(tables)?.rules ?? FIRST_RULES;
-  const listed = new Set(members.map(({ id }) => id));
   return {
     turnCount,
     required,
     minRest,
     maxConsecutive,
     memberIds: members.filter(({ inactive }) => !inactive).map(({ id }) => id),
-    forbiddenPairs: forbiddenPairs.filter((pair) => pair.every((id) => listed.has(id))),
+    forbiddenPairs: pairsAmong(forbiddenPairs, members),
   };
+}
+
+/**
+ * A duplicate becomes the newest table, from which the next one starts. So it takes on the pairs
+ * that were added after its original was made, or they would be forgotten.
+ */
+export function withCurrentPairs(table: RotationTable, group: Group): RotationTable {
+  if (table.source === 'imported') return table;
+  const forbiddenPairs = addPairs(table.rules.forbiddenPairs, startingRules(group).forbiddenPairs);
+  return { ...table, rules: { ...table.rules, forbiddenPairs } };
 }
 
 function newestLocalTable(tables: readonly RotationTable[]): RotationTable | undefined {

@@ -1,4 +1,5 @@
 import { ref } from 'valtio';
+import { withCurrentPairs } from '../domain/drafts';
 import { MAX_LENGTH, MAX_TABLES } from '../domain/limits';
 import { lengthOf } from '../domain/names';
 import type { RotationTable } from '../domain/table';
@@ -30,7 +31,7 @@ export function addTable({ store, device }: App, table: RotationTable): Rotation
 /** The copy's title ends in `suffix`, and is cut to make room for it. */
 export function duplicateTable(app: App, table: RotationTable, suffix: string): RotationTable {
   const stem = [...table.title].slice(0, MAX_LENGTH.title - lengthOf(suffix)).join('');
-  return addTable(app, { ...table, title: stem + suffix });
+  return addTable(app, { ...withCurrentPairs(table, app.store), title: stem + suffix });
 }
 
 /** Stores the next value of an existing table, as one step that can be undone. */

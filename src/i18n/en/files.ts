@@ -37,6 +37,8 @@ export const files = {
     onPhone: 'On this phone',
     inFile: 'In the file',
     newer: 'Newer',
+    dropsPairs: (count: number) =>
+      `The file has other forbidden pairs. Replace drops ${count} of yours.`,
     keepsPairs: 'The file has no forbidden pairs. Yours are kept either way.',
     replace: 'Replace',
     keepBoth: 'Keep both',

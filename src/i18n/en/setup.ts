@@ -50,6 +50,10 @@ export const setup = {
     keepApart: 'Keep them apart',
     pair: (first: string, second: string) => `${first} and ${second}`,
     unlisted: '(not listed)',
+    moreElsewhere: (summary: string, count: number) =>
+      `${summary} (other tables have ${count} more)`,
+    elsewhere: 'Kept apart in other tables',
+    addThis: (pair: string) => `Add: ${pair}`,
     dormant: "They aren't both taking part. Kept for later tables.",
   },
 

@@ -1,4 +1,5 @@
 import type { ListSort } from '../../domain/settings';
+import { counted } from './common';
 
 export const tableList = {
   newTable: 'New table',
@@ -26,5 +27,7 @@ export const tableList = {
   copySuffix: ' (copy)',
   duplicated: (title: string) => `Made "${title}"`,
   confirmDelete: (title: string) => `Delete "${title}"?`,
+  pairsGoToo: (count: number) =>
+    `This also deletes ${counted(count, 'forbidden pair')} that no other table has.`,
   deleteIsFinal: "This can't be undone.",
 };

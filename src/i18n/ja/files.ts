@@ -39,6 +39,8 @@ export const files: typeof en = {
     onPhone: 'この端末の表',
     inFile: 'ファイルの表',
     newer: '新しい',
+    dropsPairs: (count) =>
+      `置き換えると、ファイルにない「同じ番にしない2人」${count}組が消えます。`,
     keepsPairs: 'この端末で設定した「同じ番にしない2人」は、どちらを選んでも残ります。',
     replace: '置き換える',
     keepBoth: '両方残す',

@@ -26,5 +26,6 @@ export const tableList: typeof en = {
   copySuffix: 'のコピー',
   duplicated: (title) => `「${title}」を作りました`,
   confirmDelete: (title) => `「${title}」を削除しますか？`,
+  pairsGoToo: (count) => `この当番表にしかない「同じ番にしない2人」${count}組も消えます。`,
   deleteIsFinal: '削除すると元に戻せません。',
 };

@@ -1,9 +1,11 @@
-import { isNewer } from '../../domain/merge';
+import { isNewer, receivedTable } from '../../domain/merge';
+import { pairsNotIn } from '../../domain/pairs';
 import type { RotationTable } from '../../domain/table';
 import { Badge } from '../../ui/badge';
 import { Section } from '../../ui/card';
 import { Divider } from '../../ui/divider';
 import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
 
@@ -13,11 +15,14 @@ const hasPairs = (table: RotationTable) => table.rules.forbiddenPairs.length > 0
 export function TwoCopies({ onPhone, inFile }: Record<'onPhone' | 'inFile', RotationTable>) {
   const words = useStrings().files.table;
   const keepsPairs = hasPairs(onPhone) && !hasPairs(inFile);
+  const replaced = receivedTable(inFile, onPhone);
+  const dropped = pairsNotIn(onPhone.rules.forbiddenPairs, replaced.rules.forbiddenPairs);
   return (
     <Section title={words.alreadyHere} hint={keepsPairs ? words.keepsPairs : undefined}>
       <Copy where={words.onPhone} table={onPhone} newer={isNewer(onPhone, inFile)} />
       <Divider />
       <Copy where={words.inFile} table={inFile} newer={isNewer(inFile, onPhone)} />
+      {dropped.length > 0 && <Notice tone="problem" title={words.dropsPairs(dropped.length)} />}
     </Section>
   );
 }

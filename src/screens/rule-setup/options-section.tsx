@@ -28,6 +28,7 @@ export function OptionsSection({ form, tableId, candidates }: Props) {
       <form.Field name="rules.forbiddenPairs">
         {({ state, handleChange }) => (
           <PairsFold
+            tableId={tableId}
             candidates={candidates}
             memberIds={memberIds}
             pairs={state.value}

@@ -1,8 +1,12 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { peopleAmong, type Person } from '../../domain/member';
+import { addPairs, pairsAmong, pairsElsewhere, pairsNotIn } from '../../domain/pairs';
 import type { ForbiddenPair } from '../../domain/table';
+import { useStore } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { Fold } from '../../ui/fold';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
 import { PeopleChecklist, type Ids } from '../../ui/people-checklist';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -11,21 +15,30 @@ import { namesText, pairText } from './names';
 import { RemovableRow } from './removable-row';
 
 type Props = {
+  /** The table that is being set up. */
+  tableId: string;
   candidates: readonly Person[];
   memberIds: readonly string[];
   pairs: readonly ForbiddenPair[];
   onChange(pairs: readonly ForbiddenPair[]): void;
 };
 
-export function PairsFold({ candidates, memberIds, pairs, onChange }: Props) {
+export function PairsFold({ tableId, candidates, memberIds, pairs, onChange }: Props) {
   const t = useStrings();
   const words = t.setup.pairs;
   const [adding, setAdding] = useState(false);
-  const summary = pairs.length > 0 ? words.summary(pairs.length) : t.setup.none;
+  const { tables } = useStore();
+  // Only the newest table's pairs carry on by themselves. The rest are offered, so none is forgotten.
+  const elsewhere = useMemo(() => pairsElsewhere(tables, tableId), [tables, tableId]);
+  const offered = pairsAmong(pairsNotIn(elsewhere, pairs), candidates);
+  const dormant = pairsAmong(pairs, candidates).filter((pair) =>
+    pair.some((id) => !memberIds.includes(id)),
+  );
+  const count = pairs.length > 0 ? words.summary(pairs.length) : t.setup.none;
+  const summary = offered.length > 0 ? words.moreElsewhere(count, offered.length) : count;
 
   function add(pair: ForbiddenPair) {
-    const isListed = pairs.some((other) => other.every((id) => pair.includes(id)));
-    if (!isListed) onChange([...pairs, pair]);
+    onChange(addPairs(pairs, [pair]));
     setAdding(false);
   }
 
@@ -38,11 +51,25 @@ export function PairsFold({ candidates, memberIds, pairs, onChange }: Props) {
         <RemovableRow
           key={index}
           title={pairText(pair, candidates, t)}
-          detail={pair.every((id) => memberIds.includes(id)) ? undefined : words.dormant}
+          detail={dormant.includes(pair) ? words.dormant : undefined}
           onRemove={() => onChange(pairs.filter((other) => other !== pair))}
         />
       ))}
       <Button icon="add" label={words.add} onPress={() => setAdding(true)} />
+      {offered.length > 0 && (
+        <Text role="heading" variant="label" color="muted">
+          {words.elsewhere}
+        </Text>
+      )}
+      {offered.map((pair) => (
+        <ListRow
+          key={pair.join()}
+          title={pairText(pair, candidates, t)}
+          spokenLabel={words.addThis(pairText(pair, candidates, t))}
+          trailing={<Icon name="add" color="accent" />}
+          onPress={() => add(pair)}
+        />
+      ))}
       {adding && <PairSheet people={candidates} onDone={add} onClose={() => setAdding(false)} />}
     </Fold>
   );

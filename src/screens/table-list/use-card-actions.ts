@@ -1,4 +1,5 @@
 import { MAX_TABLES } from '../../domain/limits';
+import { pairsElsewhere, pairsNotIn } from '../../domain/pairs';
 import type { RotationTable } from '../../domain/table';
 import { useApp } from '../../state/app-context';
 import { deleteTable, duplicateTable, hasRoomForTable } from '../../state/table-actions';
@@ -19,9 +20,11 @@ export function useCardActions(table: RotationTable): MenuItem[] {
   }
 
   async function confirmAndDelete() {
+    const lost = pairsNotIn(table.rules.forbiddenPairs, pairsElsewhere(app.store.tables, table.id));
+    const warnings = lost.length > 0 ? [words.pairsGoToo(lost.length)] : [];
     const confirmed = await confirm({
       title: words.confirmDelete(table.title),
-      message: words.deleteIsFinal,
+      message: [...warnings, words.deleteIsFinal].join('\n'),
       action: common.delete,
       destructive: true,
     });
