@@ -90,6 +90,11 @@ export const common = {
     discard: 'Discard',
     stay: 'Keep editing',
   },
+  overwrite: {
+    title: 'Overwrite what was imported?',
+    message: "A file changed this while the form was open. The form doesn't show those changes.",
+    action: 'Overwrite',
+  },
   sharingUnavailable: 'Sharing is not available on this device',
   tableLimit: (limit: number) => `This phone holds up to ${limit} tables. Delete one first.`,
   tableGone: 'This table is no longer on this phone',

@@ -80,6 +80,11 @@ export const common: typeof en = {
     discard: '破棄',
     stay: '編集を続ける',
   },
+  overwrite: {
+    title: '取り込んだ内容を上書きしますか？',
+    message: '編集中に取り込んだファイルで内容が変わりました。この画面には反映されていません。',
+    action: '上書き',
+  },
   sharingUnavailable: 'この端末では共有を利用できません',
   tableLimit: (limit) => `保存できる当番表は${limit}件までです。不要な表を削除してください。`,
   tableGone: 'この当番表は端末にありません',

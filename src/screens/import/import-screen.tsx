@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useApp, useStore } from '../../state/app-context';
 import { closeFile } from '../../state/import-actions';
@@ -15,10 +15,8 @@ import { TransferImport } from './transfer-import';
 import { useOpenFile } from './use-open-file';
 
 export function ImportScreen() {
-  const app = useApp();
   const { openedFile } = useStore();
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener('beforeRemove', () => closeFile(app)), [navigation, app]);
+  useCloseWhenLeft();
   if (!openedFile) return <NoFile />;
 
   const { id, result, progress } = openedFile;
@@ -26,6 +24,24 @@ export function ImportScreen() {
   if (!result.ok) return <RefusedFile refusal={result.refusal} />;
   if (result.file.kind === 'table') return <TableImport key={id} table={result.file.table} />;
   return <TransferImport key={id} transfer={result.file} />;
+}
+
+function useCloseWhenLeft(): void {
+  const app = useApp();
+  const navigation = useNavigation();
+  const [isLeaving, setLeaving] = useState(false);
+
+  useEffect(() => {
+    return navigation.addListener('beforeRemove', () => {
+      closeFile(app);
+      setLeaving(true);
+    });
+  }, [navigation, app]);
+
+  // A form beneath can hold up the way out, to ask about its changes. The sheet goes all the same.
+  useEffect(() => {
+    if (isLeaving && navigation.isFocused()) navigation.goBack();
+  }, [navigation, isLeaving]);
 }
 
 function Reading({ progress }: { progress: number | undefined }) {

@@ -34,8 +34,13 @@ function EditMemberForm({ member }: { member: Member }) {
   const app = useApp();
   const { common, members: words } = useStrings();
   const { form, isChanged, submit, close } = useMemberForm(member);
+  const { confirm, tell } = useDialogs();
 
-  function save(details: MemberDetails) {
+  async function save(details: MemberDetails) {
+    // A tapped file can change the member list while the form is open.
+    const stored = app.store.members.find(({ id }) => id === member.id);
+    if (!stored) return tell(words.form.gone);
+    if (stored !== member && !(await confirm(common.overwrite))) return;
     // An unchanged member keeps their date, or they would win a merge over a real change.
     if (isChanged) updateMember(app, member.id, details);
     close();
