@@ -3,6 +3,9 @@ import type { Work } from '../effort';
 import { mayMove, returnTo } from '../steps';
 import { mixGain, tryToTrade } from './trade';
 
+/** One wait that can't be helped is no reason to leave everyone else's as long. */
+const EFFORT_AFTER_FAILING = 10_000;
+
 /** Turns in a row that someone sits out while present. */
 type Wait = { from: number; length: number };
 
@@ -60,16 +63,20 @@ function* breakLongestWait(board: Board, musician: Musician): Work<boolean> {
   return false;
 }
 
-/** Lowers the table's longest wait a turn at a time, until someone's can't be shortened. */
+/** Breaks up the longest waits first. It goes on to shorter ones while it has effort to spare. */
 export function* shortenWaits(board: Board): Work {
   const longest = Math.max(...board.musicians.map((musician) => longestWaitOf(musician).length));
+  let end = Infinity;
   for (let tooLong = longest; tooLong > 0; tooLong--) {
     for (const musician of board.musicians) {
       while (longestWaitOf(musician).length >= tooLong) {
-        if (!(yield* breakLongestWait(board, musician))) return;
+        if (board.effort > end) return;
+        if (yield* breakLongestWait(board, musician)) continue;
+        end = Math.min(end, board.effort + EFFORT_AFTER_FAILING);
+        break;
       }
+      board.effort += 3;
+      yield;
     }
-    board.effort += 3 * board.musicians.length;
-    yield;
   }
 }
