@@ -40,6 +40,7 @@ test('a person listed under two roles can be given both', async () => {
 test('one tap says for every row which of two columns has the names', async () => {
   const phone = await previewList(['Mary Lee,Ann Lee,E2,bell', 'Tom Ray,Ben Ray,E3,drum']);
   await press("Which column has the members' names? Ann Lee");
+  await wait(1000);
   expect(await confirmed(phone)).toEqual(['Ann Lee/E2/bell', 'Ben Ray/E3/drum']);
 });
 

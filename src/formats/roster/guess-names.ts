@@ -70,6 +70,7 @@ export function doubtRivalNames(columns: readonly Sampled[]): void {
   const others = heading
     ? columns.filter((column) => column !== name && column.field === 'name' && holdsNames(column))
     : unknown(columns).filter((column) => holdsWholeNames(column) || wasPassedOver(column, name));
+  // A heading such as 紹介者の名前, or a name that comes twice, hints at somebody else's column.
   const isVague = heading ? !heading.exact : hasRepeats(name);
   const rivals = others.filter((other) => isVague || !detailsLieBetween(name, other, columns));
   if (rivals.length > 0) for (const column of [name, ...rivals]) column.field = 'maybeName';

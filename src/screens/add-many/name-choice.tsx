@@ -1,6 +1,7 @@
 import { answerNameColumn, asks } from '../../domain/roster/answers';
 import type { Step } from '../../domain/roster/plan';
 import { Button } from '../../ui/button';
+import { waitOutDoubleTap } from '../../ui/double-tap';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useStrings } from '../../ui/use-strings';
@@ -17,6 +18,12 @@ export function NameChoice({ steps, onChange }: Props) {
     .find((namings) => namings?.every(({ name }) => name !== ''));
   if (!example || asked.length < 2) return null;
 
+  async function choose(position: number) {
+    // Other answers take these buttons' place.
+    await waitOutDoubleTap();
+    onChange(answerNameColumn(asked, position));
+  }
+
   return (
     <Notice tone="info" title={question} message={hint}>
       <Row wraps>
@@ -25,7 +32,7 @@ export function NameChoice({ steps, onChange }: Props) {
             key={position}
             label={name}
             spokenLabel={`${question} ${name}`}
-            onPress={() => onChange(answerNameColumn(asked, position))}
+            onPress={() => choose(position)}
             fills
           />
         ))}
