@@ -5,14 +5,24 @@ import { useTheme } from './use-theme';
 
 type Props = TextProps & { variant?: keyof typeof TYPE; color?: keyof Colors; centered?: boolean };
 
-export function Text({ variant = 'body', color = 'text', centered, style, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: Props) {
   const { colors } = useTheme();
   // As in the system's own styles, large type gains no more points than body text does.
   const gain = (useTextScale() - 1) * TYPE.body.fontSize;
   const mostGrowth = 1 + gain / Math.max(TYPE[variant].fontSize, TYPE.body.fontSize);
+  const growth = Math.min(mostGrowth, maxFontSizeMultiplier ?? Infinity);
+  const { fontSize, lineHeight } = { ...TYPE[variant], ...StyleSheet.flatten(style) };
   return (
     <NativeText
-      maxFontSizeMultiplier={mostGrowth}
+      // The phone's text size is applied here: Android would limit the type, but not its line height.
+      allowFontScaling={false}
       {...props}
       style={[
         styles.wraps,
@@ -20,6 +30,7 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...pro
         { color: colors[color] },
         centered && styles.centered,
         style,
+        { fontSize: fontSize * growth, lineHeight: lineHeight * growth },
       ]}
     />
   );

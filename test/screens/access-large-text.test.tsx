@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { TEXT_SCALE } from '../../src/ui/theme';
+import { StyleSheet } from 'react-native';
+import { TEXT_SCALE, TYPE } from '../../src/ui/theme';
 import { aTable } from '../support/builders';
 import { setTextSize } from '../support/display';
 import { press } from '../support/person';
@@ -7,7 +8,8 @@ import { openTable } from '../support/turn-pager';
 
 const table = aTable([{ drum: ['Aoi'] }, { drum: [null] }]);
 
-const growthOf = (text: string) => screen.getByText(text).props.maxFontSizeMultiplier;
+const growthOf = (text: string, usual = TYPE.body) =>
+  StyleSheet.flatten(screen.getByText(text).props.style).fontSize / usual.fontSize;
 
 beforeEach(() => setTextSize(2));
 
@@ -21,6 +23,12 @@ test('a footer stops growing, to leave room for the form', async () => {
   expect(growthOf('Save')).toBe(TEXT_SCALE.bar);
 });
 
+test("a footer's lines stop growing with its type", async () => {
+  await openTable(table, '/rules');
+  const lineHeight = TYPE.body.lineHeight * TEXT_SCALE.bar;
+  expect(screen.getByText('Save')).toHaveStyle({ lineHeight });
+});
+
 test('a menu that opens from a footer grows in full', async () => {
   await openTable(table);
   await press('More');
@@ -30,7 +38,7 @@ test('a menu that opens from a footer grows in full', async () => {
 test('a sheet that opens from a footer grows in full', async () => {
   await openTable(aTable([{ drum: ['Aoi', null] }]), '/rules');
   await press(/will stay empty/);
-  expect(growthOf('Tap a change to apply it')).toBe(2);
+  expect(growthOf('Tap a change to apply it', TYPE.label)).toBe(2);
 });
 
 test('Statistics names each number, in place of columns', async () => {
