@@ -4,6 +4,7 @@ import { Lanterns } from './lanterns';
 import { Column } from './layout';
 import { Text } from './text';
 import { SPACE } from './theme';
+import { useLargeText } from './use-large-text';
 
 type Props = {
   title: string;
@@ -13,9 +14,10 @@ type Props = {
 };
 
 export function EmptyState({ title, message, children }: Props) {
+  const largeText = useLargeText();
   return (
     <Column gap="m" style={styles.centre}>
-      <Lanterns />
+      {!largeText && <Lanterns />}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>

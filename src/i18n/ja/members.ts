@@ -3,7 +3,7 @@ import type { members as en } from '../en/members';
 export const members: typeof en = {
   add: '追加',
   empty: 'メンバーを登録しましょう',
-  emptyMessage: 'ExcelやLINEの名簿から、まとめて追加することもできます。',
+  emptyMessage: 'ExcelやLINEの名簿があれば、\nまとめて追加できます。',
   inactive: '休会中',
   countWithInactive: (count, inactive) => `${count}人（休会中${inactive}人）`,
   exportCsv: '名簿をCSVで書き出す',

@@ -7,7 +7,7 @@ export const setup: typeof en = {
   generate: '作成',
   noMembers: {
     title: 'メンバーがいません',
-    message: '当番表を作る前に、メンバーを登録してください。',
+    message: '当番表を作る前に、\nメンバーを登録してください。',
     addOne: 'メンバーを追加',
   },
   noRoom: 'これ以上作成できません',

@@ -3,8 +3,8 @@ import type { tableList as en } from '../en/table-list';
 export const tableList: typeof en = {
   newTable: '当番表を作る',
   empty: '当番表はまだありません',
-  emptyWithMembers: '最初の当番表を作りましょう。受け取ったファイルも開けます。',
-  emptyWithoutMembers: 'メンバーを登録して、当番表を作りましょう。受け取ったファイルも開けます。',
+  emptyWithMembers: '最初の当番表を作りましょう。\n受け取った表も開けます。',
+  emptyWithoutMembers: 'まずはメンバーの登録から。\n受け取った表も開けます。',
   search: 'タイトルで検索',
   sortAndFilter: '並べ替え・絞り込み',
   sort: '並べ替え',

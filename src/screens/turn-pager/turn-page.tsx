@@ -70,22 +70,18 @@ function TurnHeading({ table, turn, headingAction }: Props) {
   const rules = [...new Set(violations.map(({ rule }) => rule))];
 
   return (
-    <View>
-      <Row style={styles.heading}>
-        <Row wraps fills style={styles.headingWords}>
-          <Text role="heading" variant="title">
-            {common.turn(turn.index)}
-          </Text>
-          {when ? <Text variant="strong">{when}</Text> : null}
-        </Row>
-        {headingAction && <View style={styles.headingAction}>{headingAction}</View>}
-      </Row>
-      <Row wraps gap="xs">
+    <Row style={styles.heading}>
+      <Row wraps fills style={styles.headingWords}>
+        <Text role="heading" variant="title">
+          {common.turn(turn.index)}
+        </Text>
+        {when ? <Text variant="strong">{when}</Text> : null}
         {rules.map((rule) => (
           <Badge key={rule} tone="problem" icon="problem" text={common.rules[rule]} />
         ))}
       </Row>
-    </View>
+      {headingAction && <View style={styles.headingAction}>{headingAction}</View>}
+    </Row>
   );
 }
 
@@ -99,6 +95,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
   },
   heading: { minHeight: SIZE.target },
-  headingWords: { columnGap: SPACE.m, rowGap: 0 },
+  headingWords: { columnGap: SPACE.m, rowGap: SPACE.xs },
   headingAction: { marginRight: -SPACE.m },
 });
