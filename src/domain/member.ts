@@ -22,6 +22,9 @@ export type Member = Person &
     updatedAt: string;
   }>;
 
+/** A member, or one of an imported table's people. */
+export type PossiblePlayer = Person & Pick<Member, 'inactive'>;
+
 /** Leaves out the note, which is private, and everything else that a table has no use for. */
 export function toPerson({ id, name, reading, grade, roles }: Person): Person {
   return reading ? { id, name, reading, grade, roles } : { id, name, grade, roles };

@@ -75,3 +75,7 @@ export function countEmptySlots(turns: readonly Turn[]): number {
     0,
   );
 }
+
+export function hasPins({ turns }: RotationTable): boolean {
+  return turns.some(({ slots }) => slots.some((slot) => slot.pinned));
+}

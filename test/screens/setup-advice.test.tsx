@@ -22,7 +22,7 @@ test('a longer rest brings a warning, shown and spoken', async () => {
 });
 
 test.each([
-  ['Include Chie', { 'Turns of rest': 2 }],
+  ['Include Chie (inactive)', { 'Turns of rest': 2 }],
   ['Shorten the rest to 1 turn', { 'Turns of rest': 2 }],
   ['Reduce large drum to 1 player', { 'Large drum': 2 }],
   ['Allow 2 turns in a row', { Drum: 5 }],

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pinSlot } from '../../src/domain/edits';
 import { aTable } from '../support/builders';
 import { press } from '../support/person';
 import { openTable } from '../support/turn-pager';
@@ -35,4 +36,19 @@ test('the notice leads to the rules, which say what is lacking', async () => {
   await press("4 slots can't be filled");
   await press('Review the rules');
   expect(screen.getByText(/large drum takes 2 players. You have 1.$/)).toBeOnTheScreen();
+});
+
+describe('with a pin', () => {
+  const pinned = pinSlot(withProof({ fullest: true, fairest: true }), { turn: 0, slot: 0 });
+
+  test('the notice says that it may be the cause', async () => {
+    await openTable(pinned);
+    await press("4 slots can't be filled");
+    expect(screen.getByText(/^Pinned slots count as rules/)).toBeOnTheScreen();
+  });
+
+  test("the rules' warning says that it leaves pins aside", async () => {
+    await openTable(pinned, '/rules');
+    expect(screen.getByText('Pins aside, at least 3 slots will stay empty')).toBeOnTheScreen();
+  });
 });

@@ -28,7 +28,7 @@ test('only as many left-out members are included as it takes, and only with the 
   expect(changes[0]).toEqual({ kind: 'include', memberIds: ['Ben', 'Chie'] });
 });
 
-test("an inactive member isn't offered for inclusion", () => {
+test('an active member is included before an inactive one', () => {
   const leftOut = [aMember('Aoi', { inactive: true }), aMember('Ben')];
   const changes = changesFor(someMembers(3), { required: drums(2), minRest: 1 }, leftOut);
   expect(changes[0]).toEqual({ kind: 'include', memberIds: ['Ben'] });

@@ -1,5 +1,5 @@
 import { MAX_CONSECUTIVE } from '../../domain/limits';
-import { peopleAmong, type Member, type Person } from '../../domain/member';
+import { peopleAmong, type PossiblePlayer } from '../../domain/member';
 import { ROLES, type Role } from '../../domain/roles';
 import { hardestPace } from '../../domain/rules';
 import type { RuleSet } from '../../domain/table';
@@ -14,9 +14,11 @@ export type Change =
 /** A change, and how many slots are still sure to stay empty after it. */
 export type Remedy = Readonly<{ change: Change; leastEmpty: number }>;
 
-type Candidate = Person & Pick<Member, 'inactive'>;
-
-type Problem = Readonly<{ candidates: readonly Candidate[]; rules: RuleSet; diagnosis: Diagnosis }>;
+type Problem = Readonly<{
+  candidates: readonly PossiblePlayer[];
+  rules: RuleSet;
+  diagnosis: Diagnosis;
+}>;
 
 // Past these, a change is no longer a small one.
 const MOST_INCLUDED = 8;
@@ -36,7 +38,7 @@ export function applyChange<Rules extends RuleSet>(rules: Rules, change: Change)
 }
 
 /** A remedy for each way of easing the rules that helps. Those that leave the fewest gaps come first. */
-export function findRemedies(candidates: readonly Candidate[], rules: RuleSet): Remedy[] {
+export function findRemedies(candidates: readonly PossiblePlayer[], rules: RuleSet): Remedy[] {
   const problem = { candidates, rules, diagnosis: diagnose(candidates, rules) };
   if (problem.diagnosis.leastEmpty === 0) return [];
 
@@ -69,14 +71,15 @@ function smallestOf(changes: readonly Change[], problem: Problem): Remedy | null
   return firstHelp;
 }
 
-/** Adds left-out members, the most versatile first, and keeps each one who makes a difference. */
+/** Adds left-out members, the active and versatile first, and keeps each who makes a difference. */
 function fewestToInclude(problem: Problem): Remedy | null {
   const chosen = new Set(problem.rules.memberIds);
   const wanted = troubledRoles(problem);
-  const usefulness = ({ roles }: Person) => roles.filter((role) => wanted.includes(role)).length;
+  const usefulness = ({ roles }: PossiblePlayer) =>
+    roles.filter((role) => wanted.includes(role)).length;
   const leftOut = problem.candidates
-    .filter((person) => !chosen.has(person.id) && !person.inactive && usefulness(person) > 0)
-    .sort((a, b) => usefulness(b) - usefulness(a));
+    .filter((person) => !chosen.has(person.id) && usefulness(person) > 0)
+    .sort((a, b) => Number(!b.inactive) - Number(!a.inactive) || usefulness(b) - usefulness(a));
 
   const included: string[] = [];
   let best: Remedy | null = null;

@@ -11,6 +11,8 @@ function takes(roles: readonly string[], count: number, more: string): string {
 
 export const advice = {
   warning: (count: number) => `At least ${counted(count, 'slot')} will stay empty`,
+  warningPinsAside: (count: number) =>
+    `Pins aside, at least ${counted(count, 'slot')} will stay empty`,
   title: 'Filling every slot',
 
   pace: {
@@ -29,6 +31,7 @@ export const advice = {
 
   remedies: 'Tap a change to apply it',
   include: (names: string) => `Include ${names}`,
+  inactive: (name: string) => `${name} (inactive)`,
   lessRest: (turns: number) => `Shorten the rest to ${counted(turns, 'turn')}`,
   moreInARow: (turns: number) => `Allow ${turns} turns in a row`,
   fewer: (role: string, count: number) =>

@@ -49,6 +49,7 @@ export const generation = {
       noneFound: 'A fuller table may exist. Try Regenerate, or ease a rule.',
       edited: 'Tap an empty slot in Edit to fill it. If nobody is free, ease a rule.',
     } satisfies Record<GapCause, string>,
+    pinsKept: 'Pinned slots count as rules. Unpinning one and regenerating may help too.',
     toRules: 'Review the rules',
   },
 };

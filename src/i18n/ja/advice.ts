@@ -8,6 +8,7 @@ function forRoles(roles: readonly string[]): string {
 
 export const advice: typeof en = {
   warning: (count) => `空きが${count}枠以上出ます`,
+  warningPinsAside: (count) => `固定がなければ、空きが${count}枠以上出ます`,
   title: '空きをなくすには',
 
   pace: {
@@ -25,6 +26,7 @@ export const advice: typeof en = {
 
   remedies: 'タップするとルールに反映します',
   include: (names) => `${names} を加える`,
+  inactive: (name) => `${name}（休会中）`,
   lessRest: (turns) => `休みを${turns}回に減らす`,
   moreInARow: (turns) => `連続${turns}回まで出られるようにする`,
   fewer: (role, count) => (count === 0 ? `${role}をなしにする` : `${role}を${count}人に減らす`),

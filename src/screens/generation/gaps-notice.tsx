@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { causeOfGaps, gapsOf } from '../../domain/gaps';
-import { countEmptySlots, type RotationTable } from '../../domain/table';
+import { countEmptySlots, hasPins, type RotationTable } from '../../domain/table';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -56,6 +56,7 @@ function GapsSheet({ table, onClose }: Props & { onClose(): void }) {
         ))}
       </Card>
       <Text>{words.whatNext[causeOfGaps(table)]}</Text>
+      {hasPins(table) && <Text>{words.pinsKept}</Text>}
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { diagnose } from '../../assigner/advice/diagnose';
 import { applyChange, type Remedy } from '../../assigner/advice/remedies';
-import type { Person } from '../../domain/member';
+import type { PossiblePlayer } from '../../domain/member';
 import { useApp } from '../../state/app-context';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
@@ -15,13 +15,15 @@ import { toRules, type RuleValues } from './form-values';
 const MOST_LINES = 3;
 
 type Props = {
-  candidates: readonly Person[];
+  candidates: readonly PossiblePlayer[];
   values: RuleValues;
+  /** A pinned override can fill a slot that the advice counts as empty. */
+  hasPins: boolean;
   onChange(values: RuleValues): void;
 };
 
 /** Warns, above the main button, when the rules are sure to leave gaps. A tap offers remedies. */
-export function AdviceBar({ candidates, values, onChange }: Props) {
+export function AdviceBar({ candidates, values, hasPins, onChange }: Props) {
   const t = useStrings();
   const { device } = useApp();
   const [open, setOpen] = useState(false);
@@ -33,7 +35,8 @@ export function AdviceBar({ candidates, values, onChange }: Props) {
   const diagnosis = useMemo(() => diagnose(setup.candidates, setup.rules), [setup]);
 
   const causes = settled.memberIds.length > 0 ? causeTexts(diagnosis, setup, t) : [];
-  const title = t.advice.warning(diagnosis.leastEmpty);
+  const warning = hasPins ? t.advice.warningPinsAside : t.advice.warning;
+  const title = warning(diagnosis.leastEmpty);
   useAnnouncement(causes.join('\n'));
   if (causes.length === 0) return null;
 

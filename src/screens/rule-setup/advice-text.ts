@@ -1,7 +1,7 @@
 import type { Diagnosis } from '../../assigner/advice/diagnose';
 import type { Change } from '../../assigner/advice/remedies';
 import { countShortfalls, type Shortfall } from '../../assigner/shortfalls';
-import { peopleAmong, type Person } from '../../domain/member';
+import { peopleAmong, type Person, type PossiblePlayer } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { hardestPace } from '../../domain/rules';
 import type { RuleSet } from '../../domain/table';
@@ -9,7 +9,7 @@ import type { Strings } from '../../i18n/strings';
 import { namesText, pairText } from './names';
 
 /** `candidates` are all who could take part; `rules.memberIds` says which of them do. */
-export type Setup = { candidates: readonly Person[]; rules: RuleSet };
+export type Setup = { candidates: readonly PossiblePlayer[]; rules: RuleSet };
 
 /** A sentence or two for each cause of gaps. Absences are blamed only when nothing else is. */
 export function causeTexts(
@@ -53,10 +53,16 @@ function paceText({ windowLength }: Shortfall, rules: RuleSet, t: Strings): stri
   return rules.minRest > 0 ? pace.rest(rules.minRest) : pace.inARow(rules.maxConsecutive);
 }
 
-export function changeText(change: Change, candidates: readonly Person[], t: Strings): string {
+export function changeText(
+  change: Change,
+  candidates: readonly PossiblePlayer[],
+  t: Strings,
+): string {
   switch (change.kind) {
     case 'include':
-      return t.advice.include(namesText(peopleAmong(candidates, change.memberIds), t));
+      return t.advice.include(
+        namesText(markInactive(peopleAmong(candidates, change.memberIds), t), t),
+      );
     case 'lessRest':
       return t.advice.lessRest(change.minRest);
     case 'moreInARow':
@@ -64,4 +70,11 @@ export function changeText(change: Change, candidates: readonly Person[], t: Str
     case 'fewer':
       return t.advice.fewer(t.common.roles[change.role], change.count);
   }
+}
+
+/** They were set aside on purpose, so a tap mustn't bring one back unawares. */
+function markInactive(people: readonly PossiblePlayer[], t: Strings): Person[] {
+  return people.map((person) =>
+    person.inactive ? { ...person, name: t.advice.inactive(person.name) } : person,
+  );
 }

@@ -3,7 +3,7 @@ import { useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { candidatesFor } from '../../domain/drafts';
 import { sortPeople } from '../../domain/names';
-import type { RotationTable } from '../../domain/table';
+import { hasPins, type RotationTable } from '../../domain/table';
 import { typedFields } from '../../formats/files/fields';
 import { useStore } from '../../state/app-context';
 import { Button } from '../../ui/button';
@@ -49,7 +49,12 @@ export function RuleForm({ form, table, search, heading, action }: Props) {
     <>
       <form.Field name="rules">
         {({ state, handleChange }) => (
-          <AdviceBar candidates={candidates} values={state.value} onChange={handleChange} />
+          <AdviceBar
+            candidates={candidates}
+            values={state.value}
+            hasPins={hasPins(table)}
+            onChange={handleChange}
+          />
         )}
       </form.Field>
       <SearchProgress search={search} />
