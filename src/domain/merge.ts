@@ -1,7 +1,8 @@
 import { MAX_LENGTH, MAX_MEMBERS, MAX_TABLES } from './limits';
 import type { Member } from './member';
 import { nameKey } from './names';
-import type { RotationTable } from './table';
+import { pairsNotIn } from './pairs';
+import type { ForbiddenPair, RotationTable } from './table';
 
 /** What a phone or a transfer file holds of a group. */
 export type GroupData = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
@@ -45,6 +46,12 @@ export function receivedTable(table: RotationTable, existing?: RotationTable): R
   if (!existing) return { ...table, source: 'imported' };
   const { forbiddenPairs } = table.rules.forbiddenPairs.length > 0 ? table.rules : existing.rules;
   return { ...table, source: existing.source, rules: { ...table.rules, forbiddenPairs } };
+}
+
+/** The pairs of `existing` that go when `table` takes its place. */
+export function pairsDroppedBy(table: RotationTable, existing: RotationTable): ForbiddenPair[] {
+  const { rules } = receivedTable(table, existing);
+  return pairsNotIn(existing.rules.forbiddenPairs, rules.forbiddenPairs);
 }
 
 export type CountLimit = 'members' | 'tables';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { MAX_TABLES } from '../../domain/limits';
-import { isNewer } from '../../domain/merge';
+import { isNewer, pairsDroppedBy } from '../../domain/merge';
 import type { RotationTable } from '../../domain/table';
 import { useApp } from '../../state/app-context';
 import { importTable } from '../../state/import-actions';
@@ -31,7 +31,8 @@ export function TableImport({ table }: { table: RotationTable }) {
       leave(() => router.dismissTo({ pathname: '/tables/[id]', params: { id } }));
     });
 
-  const replacingLosesWork = existing && isNewer(existing, table);
+  const replacingLosesWork =
+    existing && (isNewer(existing, table) || pairsDroppedBy(table, existing).length > 0);
   const actions = existing ? (
     <Row wraps>
       <Button

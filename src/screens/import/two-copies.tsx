@@ -1,5 +1,4 @@
-import { isNewer, receivedTable } from '../../domain/merge';
-import { pairsNotIn } from '../../domain/pairs';
+import { isNewer, pairsDroppedBy } from '../../domain/merge';
 import type { RotationTable } from '../../domain/table';
 import { Badge } from '../../ui/badge';
 import { Section } from '../../ui/card';
@@ -15,8 +14,7 @@ const hasPairs = (table: RotationTable) => table.rules.forbiddenPairs.length > 0
 export function TwoCopies({ onPhone, inFile }: Record<'onPhone' | 'inFile', RotationTable>) {
   const words = useStrings().files.table;
   const keepsPairs = hasPairs(onPhone) && !hasPairs(inFile);
-  const replaced = receivedTable(inFile, onPhone);
-  const dropped = pairsNotIn(onPhone.rules.forbiddenPairs, replaced.rules.forbiddenPairs);
+  const dropped = pairsDroppedBy(inFile, onPhone);
   return (
     <Section title={words.alreadyHere} hint={keepsPairs ? words.keepsPairs : undefined}>
       <Copy where={words.onPhone} table={onPhone} newer={isNewer(onPhone, inFile)} />
