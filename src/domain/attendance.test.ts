@@ -123,3 +123,10 @@ test('a table to balance with is counted as it is today', () => {
   const { draft } = toReplanDraft(dayTwo, attendance, { members: everyone, tables: [dayOne] });
   expect(draft.rules.balanceWith).toEqual([toBalancedTable(dayOne)]);
 });
+
+test('someone who was renamed since can arrive under the name that the table shows', () => {
+  const absences = [{ memberId: 'Ben', from: 0, to: 0 }];
+  const benIsLate = aTable([{ drum: ['Aoi'] }, { drum: ['Ben'] }], { rules: { absences } });
+  const renamed = aMember('Benji', { id: 'Ben' });
+  expect(whoCanArrive(benIsLate, [renamed], 0)).toMatchObject([{ name: 'Ben' }]);
+});

@@ -1,6 +1,6 @@
 import { candidatesFor } from './drafts';
 import { refreshBalance } from './fair-share';
-import { awayIds } from './line-up';
+import { awayIds, peopleOf } from './line-up';
 import { toPerson, type Member, type Person } from './member';
 import { sortPeople } from './names';
 import type { Absence, RotationTable } from './table';
@@ -32,9 +32,10 @@ export function whoCanArrive(
 ): Person[] {
   const candidates = candidatesFor(table, members);
   const away = awayIds(table.rules, turn);
+  const deleted = new Set(deletedIds(table, members));
   const takingPart = new Set(table.rules.memberIds);
   return [
-    ...sortPeople(candidates.filter(({ id }) => takingPart.has(id) && away.has(id))),
+    ...peopleOf(table).filter(({ id }) => away.has(id) && !deleted.has(id)),
     ...sortPeople(candidates.filter(({ id }) => !takingPart.has(id))),
   ];
 }
