@@ -71,3 +71,27 @@ test("swiping a table's card to the left uncovers Delete", async () => {
   await page.getByText('Delete', { exact: true }).click();
   expect(await page.getByRole('alertdialog').textContent()).toContain('Delete "夏祭り"?');
 });
+
+describe('the whole table, scrolled sideways and down', () => {
+  async function openScrolled() {
+    const page = await openPreview('/tables/table/overview', GROUP);
+    await page.getByText('M01').waitFor();
+    await drag(page, ON_THE_PAGE, { x: -290 }, 2);
+    await drag(page, { x: 320, y: 550 }, { y: -300 }, 2);
+    const turn = await middleAtRest(page.getByRole('button', { name: 'Turn 10', exact: true }));
+    const name = await middleAtRest(page.getByText('M14'));
+    return { page, turn, name };
+  }
+
+  test('keeps the names and the turns in view', async () => {
+    const { turn, name } = await openScrolled();
+    expect(name.x).toBeGreaterThan(0);
+    expect(turn.y).toBeGreaterThan(0);
+  });
+
+  test('opens the turn under the finger', async () => {
+    const { page, turn, name } = await openScrolled();
+    await page.mouse.click(turn.x, name.y);
+    await expectTurn(page, 10);
+  });
+});
