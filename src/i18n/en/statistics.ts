@@ -16,7 +16,7 @@ export const statistics = {
   deviation: 'Deviation',
   deviationHeading: '±',
   deviationMeaning:
-    '± is the difference from a fair share: the mean, scaled to the time that someone is there. Rows more than 1 off are highlighted.',
+    'The deviation (±) is the difference from a fair share: the mean, scaled to the time that someone is there. Rows more than 1 off are highlighted.',
   aboveShare: 'More than a fair share',
   belowShare: 'Less than a fair share',
   awayFor: (turns: number) => `Away for ${counted(turns, 'turn')}`,

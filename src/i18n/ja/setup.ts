@@ -50,7 +50,7 @@ export const setup: typeof en = {
     keepApart: '同じ番にしない',
     pair: (first, second) => `${first} と ${second}`,
     unlisted: '（名簿にない人）',
-    moreElsewhere: (summary, count) => `${summary}（ほかの当番表にあと${count}組）`,
+    moreElsewhere: (summary, count) => `${summary}（ほかの表から追加できる組：${count}組）`,
     elsewhere: 'ほかの当番表にある組',
     addThis: (pair) => `${pair}を追加`,
     dormant: '今回は不参加の人がいます。次の当番表のために残します。',

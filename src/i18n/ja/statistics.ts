@@ -14,7 +14,7 @@ export const statistics: typeof en = {
   deviation: '平均との差',
   deviationHeading: '±',
   deviationMeaning:
-    '±は平均との差です。不在の番がある人は、いる時間に合わせて計算します。差が1回を超える人には「多め」「少なめ」と表示します。',
+    '平均との差（±）は、不在の番がある人ではいる時間に合わせて計算します。差が1回を超える人には「多め」「少なめ」と表示します。',
   aboveShare: '出番が多めです',
   belowShare: '出番が少なめです',
   awayFor: (turns) => `不在${turns}回`,
