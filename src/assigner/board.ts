@@ -126,7 +126,7 @@ export function createBoard(table: RotationTable, seed: number, fromTurn = 0): B
   };
 }
 
-/** How far someone is above their fair share, in turns, scaled by `totals.present` to a whole number. */
+/** Turns played above one's fair share, scaled by `totals.present` to a whole number. */
 export function surplusOf({ totals }: Board, { played, present }: Musician): number {
   return played * totals.present - totals.played * present;
 }

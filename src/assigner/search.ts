@@ -69,8 +69,8 @@ export function* search(board: Board, goal: Goal): Work<Figure[]> {
     yield* settleClaims(board, claims);
 
     const inVain = { effort: board.effort - lastGain.effort, rounds: round - lastGain.round };
-    if (shouldGiveUp(board, inVain, unproved.includes('empty') ? PATIENCE_FOR_GAPS : goal.patience))
-      break;
+    const patience = unproved.includes('empty') ? PATIENCE_FOR_GAPS : goal.patience;
+    if (shouldGiveUp(board, inVain, patience)) break;
   }
   return unproved;
 }

@@ -1,35 +1,56 @@
 import { mayPlay } from '../domain/rules';
-import { hasRoom, rowOf, type Board, type Musician, type Section, type Step } from './board';
+import {
+  hasRoom,
+  isSilent,
+  rowOf,
+  type Board,
+  type Musician,
+  type Section,
+  type Step,
+} from './board';
 import { copyOf, isBetter, unevennessOf, type Cost } from './cost';
+
+/** Adds a placement to the running cost, or takes it off. Call it while the musician is out. */
+function account(board: Board, musician: Musician, section: Section, sign: 1 | -1): void {
+  const { cost, totals } = board;
+  totals.played += sign;
+  totals.squares += sign * (2 * musician.played + 1);
+  totals.products += sign * musician.present;
+
+  if (isSilent(section)) cost.silent -= sign;
+  cost.empty -= sign;
+  if (musician.played < musician.due) cost.owed -= sign;
+  cost.changes += sign * changesFor(musician, section);
+  cost.unevenness = unevennessOf(totals);
+  if (board.countsSameness) cost.sameness += sign * (2 * musician.timesOn[section.role] + 1);
+}
+
+function putIn(board: Board, musician: Musician, section: Section): void {
+  const { turn, role, players } = section;
+  account(board, musician, section, 1);
+  players.push(musician);
+  musician.sectionIn[turn] = section;
+  musician.roleIn[turn] = role;
+  musician.timesOn[role]++;
+  musician.played++;
+}
+
+function takeOut(board: Board, musician: Musician, section: Section): void {
+  const { turn, role, players } = section;
+  // Their order doesn't matter, and this is much quicker than a splice on Hermes.
+  const last = players.pop();
+  if (last && last !== musician) players[players.indexOf(musician)] = last;
+  musician.sectionIn[turn] = null;
+  musician.roleIn[turn] = null;
+  musician.timesOn[role]--;
+  musician.played--;
+  account(board, musician, section, -1);
+}
 
 /** Puts the musician in if they are out and out if they are in, so that it is its own undo. */
 function toggle(board: Board, musician: Musician, section: Section): void {
-  const { cost, totals } = board;
-  const { turn, role, players } = section;
-  const enters = musician.sectionIn[turn] !== section;
-  const change = enters ? 1 : -1;
-  const others = enters ? players.length : players.length - 1;
-  const otherTurns = enters ? musician.played : musician.played - 1;
-
-  if (enters) players[others] = musician;
-  else {
-    const last = players.pop();
-    if (last && last !== musician) players[players.indexOf(musician)] = last;
-  }
-  musician.sectionIn[turn] = enters ? section : null;
-  musician.roleIn[turn] = enters ? role : null;
-  musician.timesOn[role] += change;
-  musician.played += change;
-
-  totals.played += change;
-  totals.squares += change * (2 * otherTurns + 1);
-  totals.products += change * musician.present;
-  if (others === 0 && !section.hasFixedPlayer) cost.silent -= change;
-  cost.empty -= change;
-  if (otherTurns < musician.due) cost.owed -= change;
-  cost.changes += change * changesFor(musician, section);
-  cost.unevenness = unevennessOf(totals);
-  if (board.countsSameness) cost.sameness += 2 * change * musician.timesOn[role] - 1;
+  if (musician.sectionIn[section.turn] === section) takeOut(board, musician, section);
+  else putIn(board, musician, section);
   board.effort += 2;
 }
 

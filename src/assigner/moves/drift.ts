@@ -1,17 +1,16 @@
 import { sumOf } from '../../domain/sum';
-import { hasRoom, type Board } from '../board';
+import type { Board } from '../board';
 import type { Work } from '../effort';
 import { pick } from '../random';
 import { checkpoint, undoIfWorse } from '../steps';
 import { exchange } from './exchange';
-import { repack } from './repack';
 import { neediestFirst } from './repair';
 
 const EFFORT_PER_SLOT = 25;
 
 /**
- * Tries random exchanges and repackings, mostly for those below their share, and keeps each that
- * does no harm. They are cheap, and open the way for new chains.
+ * Tries random exchanges, mostly for those below their share, and keeps each that does no harm.
+ * They are cheap, and open the way for new chains.
  */
 export function* drift(board: Board): Work {
   const { sections, random } = board;
@@ -22,9 +21,8 @@ export function* drift(board: Board): Work {
     const musician = pick(ranked, mostlyLow);
     const section = pick(sections, random);
     if (!musician || !section) return;
-    const move = hasRoom(section) && random() < 1 / 2 ? repack : exchange;
     const before = checkpoint(board);
-    move(board, musician, section);
+    exchange(board, musician, section);
     undoIfWorse(board, before);
     board.effort += 5;
     yield;

@@ -1,7 +1,7 @@
 import { isInTurn, isTooTired, restReach } from '../../domain/rules';
 import { hasRoom, type Board, type Musician, type Section } from '../board';
 import { pick } from '../random';
-import { changesFor, leave, tryToEnter } from '../steps';
+import { leave, tryToEnter } from '../steps';
 
 /** Takes the musician out of nearby turns until they are rested for `section`, and gives those. */
 export function restFor(board: Board, musician: Musician, { turn, role }: Section): Section[] {
@@ -37,8 +37,7 @@ export function forceIn(board: Board, musician: Musician, section: Section): voi
   if (held) leave(board, musician, held);
   oustKeptApart(board, musician, turn);
   restFor(board, musician, section);
-  const ousted =
-    players.find((player) => changesFor(player, section) > 0) ?? pick(players, board.random);
-  if (ousted && !hasRoom(section)) leave(board, ousted, section);
+  const ousted = hasRoom(section) ? undefined : pick(players, board.random);
+  if (ousted) leave(board, ousted, section);
   tryToEnter(board, musician, section);
 }

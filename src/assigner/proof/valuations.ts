@@ -30,7 +30,7 @@ function greatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : greatestCommonDivisor(b, a % b);
 }
 
-/** A turn adds to the sum of squares in proportion to its player's surplus, so that is its price. */
+/** A turn adds to the sum of squares in step with its player's surplus, so that is its cost. */
 function valueEvenness(board: Board): Valuation {
   const oneTurn = board.totals.present;
   const surpluses = board.musicians.map((musician) => surplusOf(board, musician));
