@@ -27,7 +27,7 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
       style={styles.row}
     >
       <Row fills wraps>
-        <Column gap="xs" fills style={largeText && styles.fullWidth}>
+        <Column gap="xs" fills={!largeText} style={largeText && styles.fullWidth}>
           <Row wraps style={styles.names}>
             <Text variant="strong" color={inactive ? 'muted' : 'text'}>
               {name}
@@ -57,6 +57,6 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.s },
   // With large text, the grade goes below rather than squeeze the name.
-  fullWidth: { minWidth: '100%' },
+  fullWidth: { width: '100%' },
   names: { rowGap: 0 },
 });
