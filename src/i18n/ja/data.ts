@@ -13,7 +13,7 @@ export const data: typeof en = {
   exportAllPrivate:
     'ファイルにはメモや「同じ番にしない2人」も含まれます。保護者やメンバーには送らないでください。',
   transferFileName: (day) => `お囃子当番 全データ ${day}`,
-  exporting: 'ファイルを作成しています…',
+  exporting: 'ファイルを作成中…',
   exportLacks: '一部のデータは書き出せません',
   exportLacksDetail: (what) => `読み込めなかったデータ（${what}）は、ファイルに含まれません。`,
   exportAnyway: 'このまま書き出す',

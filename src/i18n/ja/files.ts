@@ -4,7 +4,7 @@ export const files: typeof en = {
   openFile: 'ファイルを開く',
   title: 'ファイルの取り込み',
   import: '取り込む',
-  reading: 'ファイルを読み込んでいます…',
+  reading: 'ファイルを読み込み中…',
   chooseFile: '取り込むファイルを選んでください',
   imported: '取り込みました',
 
