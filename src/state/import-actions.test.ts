@@ -4,7 +4,13 @@ import { startOn, storageWith } from '../../test/support/headless-app';
 import { storedData } from '../../test/support/stored-data';
 import { defaultSettings } from '../domain/settings';
 import { bytesOf } from '../formats/files/sizes';
-import { importTable, mergeTransfer, openFile, replaceWithTransfer } from './import-actions';
+import {
+  closeFile,
+  importTable,
+  mergeTransfer,
+  openFile,
+  replaceWithTransfer,
+} from './import-actions';
 import { commitTable, historyOf } from './table-actions';
 
 const table = aTable([{ drum: ['Aoi'] }, { drum: ['Ben'] }]);
@@ -93,4 +99,12 @@ test('a slow file does not take the place of one opened after it', async () => {
   arrive(bytesOf(aTableFile(table)));
   await slow;
   expect(app.store.openedFile.result.file.table).toEqual(other);
+});
+
+test('a file that is closed while it is being read is not kept', async () => {
+  const app = await appInUse();
+  const opening = openFile(app, { size: null, read: async () => bytesOf(aTableFile(table)) });
+  closeFile(app);
+  await opening;
+  expect(app.store.openedFile).toBeNull();
 });
