@@ -35,17 +35,18 @@ function* walk(board: Board, isDone = () => false): Work {
 }
 
 /** Walks from a quite different table, and keeps the result unless it is worse. */
-function* leap(board: Board, fairly: boolean): Work {
+function* leap(board: Board, aim: Figure): Work {
   const before = checkpoint(board);
-  yield* negotiate(board, fairly);
+  yield* negotiate(board, aim);
   yield* repair(board, board.cost);
   yield* walk(board);
   undoIfWorse(board, before);
 }
 
-/** Fairness hinders filling gaps, but gets every third leap in case they can't be filled. */
-function shouldLeapFairly(unproved: readonly Figure[], round: number): boolean {
-  return unproved.includes('unevenness') && (!unproved.includes('empty') || round % 6 === 5);
+/** Any other aim hinders filling gaps, but gets every third leap in case they can't be filled. */
+function aimOfLeap(unproved: readonly Figure[], round: number): Figure {
+  if (unproved.includes('empty') && round % 6 !== 5) return 'empty';
+  return unproved.includes('changes') ? 'changes' : 'unevenness';
 }
 
 /** Betters the table on the board, and gives the goal's figures that it couldn't prove least. */
@@ -64,7 +65,7 @@ export function* search(board: Board, goal: Goal): Work<Figure[]> {
   for (let round = 0; unproved.length > 0; round++) {
     const before = copyOf(board.cost);
     if (round % 2 === 0 || !canAffordToNegotiate(board)) yield* walk(board, isDone);
-    else yield* leap(board, shouldLeapFairly(unproved, round));
+    else yield* leap(board, aimOfLeap(unproved, round));
     if (isBetter(board.cost, before)) lastGain = { effort: board.effort, round };
     yield* settleClaims(board, claims);
 

@@ -1,4 +1,5 @@
 import { surplusOf, type Board } from '../board';
+import type { Figure } from '../cost';
 import { effortLeft, type Work } from '../effort';
 import { chooseBestRow } from '../market/best-row';
 import { openMarket, type Bidder, type Job, type Market, type Opening } from '../market/market';
@@ -28,13 +29,14 @@ function topWage({ section }: Job, players: number): number {
   return players <= 1 && !section.hasFixedPlayer ? 2 * TOP_WAGE : TOP_WAGE;
 }
 
-function quote(board: Board, opening: Opening, bonus: number): void {
+function quote(board: Board, opening: Opening, bonus: number, aim: Figure): void {
   let extra = bonus + WHIM * (board.random() - 0.5);
   for (const { takers, fine } of opening.meetings) extra -= takers * fine.value;
   opening.pay = -Infinity;
   for (const job of opening.jobs) {
     const wage = job.wage.value + job.section.size - job.takers - 0.5;
-    const change = PRICE_OF_A_CHANGE * changesFor(opening.musician, job.section);
+    const change =
+      aim === 'changes' ? PRICE_OF_A_CHANGE * changesFor(opening.musician, job.section) : 0;
     const pay = Math.min(wage, topWage(job, job.takers + 1)) + extra - change;
     if (pay > opening.pay) {
       opening.pay = pay;
@@ -49,11 +51,11 @@ function countTaker({ chosen, meetings }: Opening, change: number): void {
   for (const meeting of meetings) meeting.takers += change;
 }
 
-function chooseAgain(board: Board, bidder: Bidder, fairly: boolean): void {
+function chooseAgain(board: Board, bidder: Bidder, aim: Figure): void {
   const { musician, openings, bonus } = bidder;
   for (const opening of openings) {
     countTaker(opening, -1);
-    if (opening.longestStint > 0) quote(board, opening, bonus.value);
+    if (opening.longestStint > 0) quote(board, opening, bonus.value, aim);
   }
   chooseBestRow(bidder);
 
@@ -64,7 +66,8 @@ function chooseAgain(board: Board, bidder: Bidder, fairly: boolean): void {
     if (musician.sectionIn[opening.turn]) turnsBehind++;
     if (opening.chosen) turnsBehind--;
   }
-  if (fairly) bonus.value += BONUS_PACE * (BONUS_PER_TURN_BEHIND * turnsBehind - bonus.value);
+  const earned = aim === 'unevenness' ? BONUS_PER_TURN_BEHIND * turnsBehind : 0;
+  bonus.value += BONUS_PACE * (earned - bonus.value);
   board.effort += EFFORT_PER_OPENING * openings.length;
 }
 
@@ -83,13 +86,13 @@ export function canAffordToNegotiate(board: Board): boolean {
 
 /**
  * Replaces the table with what fits of the negotiated rows.
- * When it is done `fairly`, those below their share are paid a bonus.
+ * It always aims to fill the slots, and can aim at few changes or low unevenness as well.
  */
-export function* negotiate(board: Board, fairly: boolean): Work {
+export function* negotiate(board: Board, aim: Figure): Work {
   const market = yield* openMarket(board);
   for (let round = 0; round < ROUNDS; round++) {
     for (const bidder of shuffled(market.bidders, board.random)) {
-      chooseAgain(board, bidder, fairly);
+      chooseAgain(board, bidder, aim);
       yield;
     }
     movePrices(market);
