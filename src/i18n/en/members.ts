@@ -6,7 +6,7 @@ export const members = {
   emptyMessage: 'Add them one by one, or bring in your whole list from a spreadsheet or a chat.',
   inactive: 'Inactive',
   countWithInactive: (count: number, inactive: number) =>
-    `${counted(count, 'member')} (${inactive} inactive)`,
+    `${counted(count, 'member')}\n(${inactive} inactive)`,
   exportCsv: 'Export members as CSV',
   limit: (limit: number) => `This phone holds up to ${limit} members. Delete one first.`,
 

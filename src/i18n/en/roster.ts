@@ -24,7 +24,7 @@ export const roster = {
     chooseFile: 'Choose a file',
     fileKinds: 'Excel (.xlsx), CSV or TSV',
     paste: 'Or paste a list',
-    example: 'e.g.\nAoi Tanaka  E3  bell\nRen Sato  J1  drum, large drum',
+    example: 'e.g.\nAoi  E3  bell\nRen  J1  drum',
     pasteHint: 'Copy it from a spreadsheet or a chat. Names alone will do.',
     check: 'Check the list',
     refused: "This list can't be read",

@@ -5,7 +5,7 @@ export const members: typeof en = {
   empty: 'メンバーを登録しましょう',
   emptyMessage: 'ExcelやLINEの名簿があれば、\nまとめて追加できます。',
   inactive: '休会中',
-  countWithInactive: (count, inactive) => `${count}人（休会中${inactive}人）`,
+  countWithInactive: (count, inactive) => `${count}人\nうち休会${inactive}人`,
   exportCsv: '名簿をCSVで書き出す',
   limit: (limit) => `登録できるメンバーは${limit}人までです。やめた人を削除してください。`,
 
@@ -49,7 +49,7 @@ export const members: typeof en = {
 
     moved: (count, year) => `${year}年度は${count}人が進級済みです`,
     onceAYear: '進級は年に1回です。1人だけ直すときは、そのメンバーを開いてください。',
-    again: 'もう一度進級させる',
+    again: 'もう一度進級',
     confirmAgain: {
       title: '今年2回目の進級をしますか？',
       message:

@@ -12,7 +12,7 @@ export const roster: typeof en = {
     chooseFile: 'ファイルを選ぶ',
     fileKinds: 'Excel（.xlsx）・CSV・TSV',
     paste: 'または名簿を貼り付け',
-    example: '例：\n田中 葵　小3　鉦\n佐藤 蓮　中1　太鼓・大太鼓',
+    example: '例：\n森 葵  小3  鉦\n林 蓮  中1  太鼓',
     pasteHint: 'ExcelやLINEからコピーして貼り付けてください。名前だけでもかまいません。',
     check: '内容を確認',
     refused: 'この名簿は読み込めません',

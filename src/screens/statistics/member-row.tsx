@@ -6,6 +6,8 @@ import type { Person } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { standsOut, type MemberStatistics } from '../../domain/statistics';
 import type { Strings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -13,8 +15,6 @@ import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Columns } from './columns';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 type Props = {
   tableId: string;
@@ -47,7 +47,11 @@ export const MemberRow = memo(function MemberRow({ tableId, person, counts, reas
       {largeText ? (
         <>
           <Text variant="strong">{person.name}</Text>
-          <Text variant="detail">{t.common.list(inWords.map(onOneLine))}</Text>
+          <Row wraps gap="xs">
+            {inWords.map((count) => (
+              <Badge key={count} text={count} />
+            ))}
+          </Row>
         </>
       ) : (
         <CountColumns person={person} counts={counts} />
@@ -121,10 +125,6 @@ function countsInWords(counts: MemberStatistics, { common, statistics: words }: 
     `${words.rests} ${counts.rests}`,
     `${words.deviation} ${signed(counts.deviation)}`,
   ];
-}
-
-function onOneLine(text: string): string {
-  return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
 function notesOn(
