@@ -8,3 +8,8 @@ export function perRole<T>(valueOf: (role: Role) => T): Record<Role, T> {
   for (const role of ROLES) values[role] = valueOf(role);
   return values;
 }
+
+/** Each of `roles` once, in the order of `ROLES`. */
+export function inRoleOrder(roles: readonly Role[]): Role[] {
+  return ROLES.filter((role) => roles.includes(role));
+}

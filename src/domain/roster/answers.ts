@@ -1,5 +1,5 @@
 import type { Grade } from '../grades';
-import { ROLES, type Role } from '../roles';
+import { inRoleOrder, type Role } from '../roles';
 import type { Entry, Naming } from './entry';
 import type { Step } from './plan';
 import type { Question } from './questions';
@@ -32,7 +32,7 @@ export function answerRoles(entry: Entry, roles: readonly Role[]): Entry {
 
 /** A list arranged by role names a person once for each role. Null if the repeat adds none. */
 export function joinRepeated(first: Entry, repeat: Entry): Entry | null {
-  const roles = ROLES.filter((role) => first.roles.includes(role) || repeat.roles.includes(role));
+  const roles = inRoleOrder([...first.roles, ...repeat.roles]);
   return roles.length > first.roles.length ? { ...first, roles } : null;
 }
 

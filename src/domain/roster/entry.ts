@@ -45,3 +45,8 @@ export const NO_DETAILS: Details = {
   inactive: false,
   doubts: {},
 };
+
+/** Whether the list says anything of this person that marks them as a member. */
+export function isDescribed({ grade, roles, doubts }: Details): boolean {
+  return grade !== null || roles.length > 0 || Boolean(doubts.grade?.options.length);
+}

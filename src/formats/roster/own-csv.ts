@@ -3,7 +3,7 @@ import { answerWhichName } from '../../domain/roster/answers';
 import type { Entry } from '../../domain/roster/entry';
 import { STRINGS } from '../../i18n/strings';
 import { unguard } from '../csv';
-import type { Grid } from './rows';
+import type { Grid } from './rows/rows';
 import { writeRoster } from './write-roster';
 
 /** The cells of a CSV that starts exactly as the app's own does. Null for any other text. */

@@ -1,12 +1,21 @@
 import Encoding from 'encoding-japanese';
-import type { Entry } from '../../domain/roster/entry';
+import { isDescribed, type Entry } from '../../domain/roster/entry';
 import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS, type RosterRefusal } from '../../domain/roster/refusal';
-import { clearCaches } from './cached';
+import { isAnotherKindOfFile, isScrap } from './not-a-list';
 import { asTyped, splitOwnCsv } from './own-csv';
-import { isDescribed, readEntries } from './read-entries';
-import { toRows, type Grid, type Row } from './rows';
-import { splitText } from './split-text';
-import { readWorkbook, type Sheet } from './workbook';
+import { readEntries } from './read-entries';
+import { toRows, type Grid, type Row, type Sheet } from './rows/rows';
+import { splitText } from './rows/split-text';
+import { readWorkbook } from './rows/workbook';
+
+// The reader has four steps, each with a folder. docs/rosters.md follows a list through them.
+//
+//   1. rows/     splits a text or a workbook into rows of tidy cells.
+//   2. columns/  finds the heading rows, and what each column holds.
+//   3. people/   reads each row by itself: by its columns, or else word by word.
+//   4. context/  leaves out titles, and applies a line such as 【中学生】 to the rows under it.
+//
+// This file runs the first, and `readEntries` the rest. Each asks words/ what a text means.
 
 /** The rows of a text, or of one sheet of a workbook. */
 export type RosterList = Readonly<{ sheet: string; entries: readonly Entry[] }>;
@@ -22,11 +31,6 @@ const LONGEST_ROW = 5000;
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls, or an .xlsx with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
-/** Control codes, half a character, or a UTF-16 line end with its two bytes the wrong way round. */
-const NOT_TEXT = /[\u0000-\u0008\u000e-\u0019\u001b-\u001f\u007f\p{Cs}\u0a00]/u;
-const JAPANESE_WORDS = /^[ぁ-ー々\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{2ffff}\s]+$/u;
-const OTHER_WORDS = /^[\p{L}\p{M}\s.,'’-]{2,}$/u;
-const JSON_PDF_OR_MARKUP = /^\s*(\{\s*("|\}|$|\\rtf)|\[\s*[{["\]]|%PDF|<[?!]|<html|<table)/i;
 
 export const refuse = (cause: RosterRefusal): RosterResult => ({ ok: false, cause });
 
@@ -35,30 +39,28 @@ export async function readRosterFile(bytes: Uint8Array): Promise<RosterResult> {
   const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
   if (bytes.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
   if (startsWith(COMPOUND_FILE)) return refuse('oldWorkbook');
-  if (!startsWith(ZIP)) {
-    const read = readRosterText(
-      Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }),
-    );
-    return read.ok && isScrap(read.roster[0]) ? refuse('noNames') : read;
-  }
-  return readWorkbook(bytes).then(
-    (sheets) => (sheets ? readSheets(sheets) : refuse('tooLarge')),
-    () => refuse('damaged'),
-  );
+  return startsWith(ZIP) ? readWorkbookFile(bytes) : readTextFile(bytes);
 }
 
 export function readRosterText(text: string): RosterResult {
   if (text.length > MAX_ROSTER_BYTES) return refuse('tooLarge');
   const own = splitOwnCsv(text);
   if (own) return readOwnCsv(own);
-  if (NOT_TEXT.test(text) || JSON_PDF_OR_MARKUP.test(text)) return refuse('notAList');
+  if (isAnotherKindOfFile(text)) return refuse('notAList');
   return readSheets([{ name: '', grid: splitText(text) }]);
 }
 
-/** Any few bytes read as a name. With no grade or role in it, a file has to show real words. */
-function isScrap({ entries }: RosterList): boolean {
-  if (entries.some((entry) => isDescribed(entry) || JAPANESE_WORDS.test(entry.name))) return false;
-  return entries.filter(({ name }) => OTHER_WORDS.test(name)).length < 2;
+function readTextFile(bytes: Uint8Array): RosterResult {
+  const text = Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' });
+  const read = readRosterText(text);
+  return read.ok && isScrap(read.roster[0].entries) ? refuse('noNames') : read;
+}
+
+function readWorkbookFile(bytes: Uint8Array): Promise<RosterResult> {
+  return readWorkbook(bytes).then(
+    (sheets) => (sheets ? readSheets(sheets) : refuse('tooLarge')),
+    () => refuse('damaged'),
+  );
 }
 
 function readOwnCsv(grid: Grid): RosterResult {
@@ -74,7 +76,6 @@ function readSheets(sheets: readonly Sheet[]): RosterResult {
     const rows = toRows(grid);
     if (rows.length > MAX_ROSTER_ROWS || rows.some(isTooLong)) return refuse('tooLarge');
     const entries = readEntries(rows, name);
-    clearCaches();
     if (entries.length > MAX_ROSTER_ROWS) return refuse('tooLarge');
     lists.push({ sheet: name, entries });
   }

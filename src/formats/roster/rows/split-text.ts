@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { isPlainlyGrade } from './grade-words';
-import { readHeading } from './headings';
+import { isPlainlyGrade } from '../words/grade-words';
+import { readHeading } from '../words/headings';
 
 const SEPARATORS = ['\t', ',', ';', '|', '，', '；', '｜', '、'];
 const LINE_END = /\r*\n|[\r\u0085\u2028\u2029]/g;
@@ -15,17 +15,18 @@ export function splitText(written: string): string[][] {
 /** Papa Parse's own guess counts cells, and is misled by title rows and by commas between roles. */
 function likeliestSeparator(text: string): string {
   const sample = text.trimStart().split('\n', SAMPLE_ROWS).join('\n');
-  const scored = SEPARATORS.filter((separator) => sample.includes(separator)).flatMap(
-    (separator) => {
-      const split = splitAt(separator, sample).filter((cells) => cells.length > 1);
-      const known = split.flat().filter((cell) => isPlainlyGrade(cell) || readHeading(cell)?.exact);
-      // 、 is also plain punctuation, and makes columns only where headings or grades show them.
-      return separator === '、' && known.length === 0
-        ? []
-        : { separator, score: split.length + known.length };
-    },
-  );
-  return scored.sort((a, b) => b.score - a.score)[0]?.separator ?? ',';
+  const [best] = SEPARATORS.filter((separator) => sample.includes(separator))
+    .map((separator) => ({ separator, ...evidenceFor(separator, sample) }))
+    // 、 is also plain punctuation, and makes columns only where headings or grades show them.
+    .filter(({ separator, knownCells }) => separator !== '、' || knownCells > 0)
+    .sort((a, b) => b.splitRows + b.knownCells - (a.splitRows + a.knownCells));
+  return best?.separator ?? ',';
+}
+
+function evidenceFor(separator: string, sample: string) {
+  const rows = splitAt(separator, sample).filter((cells) => cells.length > 1);
+  const known = rows.flat().filter((cell) => isPlainlyGrade(cell) || readHeading(cell)?.exact);
+  return { splitRows: rows.length, knownCells: known.length };
 }
 
 function splitAt(delimiter: string, written: string): string[][] {

@@ -1,6 +1,6 @@
-import type { Grade } from '../../domain/grades';
-import { searchKey } from '../../domain/names';
-import { gradesOf, SCHOOLS, type School } from '../../domain/roster/schools';
+import type { Grade } from '../../../domain/grades';
+import { searchKey } from '../../../domain/names';
+import { gradesOf, SCHOOLS, type School } from '../../../domain/roster/schools';
 import { cached } from './cached';
 
 // The patterns here match a search key: lower case, half-width, in hiragana and without spaces.
@@ -22,7 +22,7 @@ const YEAR =
 /** Grade 7 or 7年 counts on from the first year of elementary school. A bare 7 may be an age. */
 const COUNTED_THROUGH = /grade|年/;
 /** 新中1 is said both before April and after it. */
-const ANOTHER_YEARS = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
+const OF_ANOTHER_YEAR = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
 const PIECE = /[^()・/、,]+/g;
 const AGE = /^(\d\d?)[歳才代]$/;
 
@@ -68,7 +68,7 @@ export function isYearAlone(text: string): boolean {
 /** Like `possibleGrades`, for a column that holds no names. There 桜中2年 is short for 桜中学校2年. */
 export function gradesInColumn(text: string): readonly Grade[] {
   const asWritten = possibleGrades(text);
-  if (asWritten.length > 0 || ANOTHER_YEARS.test(text)) return asWritten;
+  if (asWritten.length > 0 || OF_ANOTHER_YEAR.test(text)) return asWritten;
   return possibleGrades(
     text.replace(/([小中])学?(?=[\s\d０-９]|$)/, '$1学校').replace(/高(?=[\s\d０-９]|$)/, '高校'),
   );

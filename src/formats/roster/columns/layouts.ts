@@ -1,8 +1,8 @@
-import { ROLES } from '../../domain/roles';
+import { ROLES } from '../../../domain/roles';
+import { columnOf, type Row } from '../rows/rows';
+import { isMarkField, isNameField, readHeading, type Field } from '../words/headings';
+import { readMark } from '../words/marks';
 import { guessFields } from './guess-fields';
-import { isMarkField, isNameField, readHeading, type Field } from './headings';
-import { readMark } from './marks';
-import { columnOf, type Row } from './rows';
 import type { Section } from './sections';
 
 export type Column = Readonly<{ index: number; heading: string; field: Field | null }>;
@@ -32,16 +32,21 @@ export function layoutsOf({ headings, rows }: Section): Layout[] {
 
 /** A list for printing, or a form for siblings, starts again to the right under the same headings. */
 function sideBySide(columns: readonly Column[]): (readonly Column[])[] {
-  const wording = (column: Column | undefined) => column?.heading.replace(ORDINAL, '');
-  const sameAs = (first: Column | undefined) =>
-    columns.flatMap((column, i) => (wording(column) === wording(first) ? i : []));
-  const names = sameAs(columns.find(({ field }) => isNameField(field)));
-  const grades = sameAs(columns.find(({ field }) => field === 'grade'));
+  const names = repeatsOfFirst(columns, isNameField);
+  const grades = repeatsOfFirst(columns, (field) => field === 'grade');
   // A second name with no second grade is a guardian's.
   if (names.length < 2 || grades.length === 1) return [columns];
-  const firsts = sameAs(columns.find(({ field }) => field !== null));
-  const starts = firsts.length === names.length ? firsts : names;
+  const leftmost = repeatsOfFirst(columns, (field) => field !== null);
+  const starts = leftmost.length === names.length ? leftmost : names;
   return starts.map((start, i) => columns.slice(start, starts[i + 1]));
+}
+
+/** The positions of the first column with such a field, and of those that are headed like it. */
+function repeatsOfFirst(columns: readonly Column[], isWanted: (field: Field | null) => boolean) {
+  const first = columns.find(({ field }) => isWanted(field));
+  if (!first) return [];
+  const wording = ({ heading }: Column) => heading.replace(ORDINAL, '');
+  return columns.flatMap((column, i) => (wording(column) === wording(first) ? i : []));
 }
 
 /** Microsoft Forms puts the respondent's address and name before the form's own questions. */

@@ -1,11 +1,12 @@
-import { lengthOf } from '../../domain/names';
-import { NO_DETAILS, type Details, type Doubts } from '../../domain/roster/entry';
+import { lengthOf } from '../../../domain/names';
+import { inRoleOrder } from '../../../domain/roles';
+import { NO_DETAILS, type Details, type Doubts } from '../../../domain/roster/entry';
+import { possibleGrades } from '../words/grade-words';
+import { splitLine, type Part } from '../words/line-parts';
+import { isKana, isRemark } from '../words/name-words';
+import { readRoles } from '../words/role-words';
 import { gradeDetails } from './grade-details';
-import { possibleGrades } from './grade-words';
 import { isOddName, splitNameAndReading } from './line-names';
-import { splitLine, type Part } from './line-parts';
-import { isKana, isRemark } from './name-words';
-import { inOrder, readRoles } from './role-words';
 
 /** A name, and the parts of the line that follow it. */
 type Mention = { name: string; reading: string; parts: Part[] };
@@ -20,9 +21,9 @@ const NEGATION = /[×✕❌]|ません|できない|不可|不参加|欠席|\b(n
 export function readLine(line: string): Details[] {
   const parts = splitLine(line.replace(TIME_AND_SENDER, '')).filter((part) => !isAside(part));
   const firstName = parts.findIndex(({ kind }) => kind === 'text');
-  const detailed = parts.some(({ kind }) => kind !== 'text');
-  const isAround = ABOUT_THE_LIST.test(line) || (parts.length < 3 && isRemark(line));
-  if (firstName === -1 || (!detailed && isAround)) return [];
+  const hasDetails = parts.some(({ kind }) => kind !== 'text');
+  const isAboutTheList = ABOUT_THE_LIST.test(line) || (parts.length < 3 && isRemark(line));
+  if (firstName === -1 || (!hasDetails && isAboutTheList)) return [];
 
   const shared = parts.slice(0, firstName);
   const mentions = toMentions(parts.slice(firstName));
@@ -81,7 +82,7 @@ function toDetails({ name, reading, parts }: Mention, aboutLine: Doubts): Detail
     name,
     reading,
     grade,
-    roles: inOrder(roleTexts.flatMap((text) => readRoles(text).roles)),
+    roles: inRoleOrder(roleTexts.flatMap((text) => readRoles(text).roles)),
     doubts: {
       name: aboutLine.name || isOddName(name),
       grade: doubt,

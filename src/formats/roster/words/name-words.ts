@@ -1,4 +1,4 @@
-import { searchKey } from '../../domain/names';
+import { searchKey } from '../../../domain/names';
 
 /** In characters: 長谷川, or 健太郎. */
 export const LONGEST_NAME_HALF = 3;
@@ -58,4 +58,9 @@ export function isFooter(text: string): boolean {
 
 export function couldBeName(text: string): boolean {
   return hasLetters(text) && !isOtherDetail(text) && !isRemark(text);
+}
+
+/** Each word keeps the space after it, so that a name is put together again as it was typed. */
+export function wordsOf(text: string): string[] {
+  return text.match(/\S+\s*/g) ?? [];
 }

@@ -1,4 +1,4 @@
-import type { Field } from './headings';
+import type { Field } from '../words/headings';
 
 /** A column with some of its filled cells, and what it is taken to hold so far. */
 export type Sampled = {
@@ -10,7 +10,7 @@ export type Sampled = {
   readonly isSparse: boolean;
 };
 
-export function unknown(columns: readonly Sampled[]): Sampled[] {
+export function unclaimed(columns: readonly Sampled[]): Sampled[] {
   return columns.filter(({ field }) => field === null);
 }
 

@@ -1,5 +1,5 @@
-import { lengthOf } from '../../domain/names';
-import { isGarbled, isKana, LONGEST_NAME_HALF } from './name-words';
+import { lengthOf } from '../../../domain/names';
+import { isGarbled, isKana, LONGEST_NAME_HALF, wordsOf } from '../words/name-words';
 
 /** Only after a kanji or a space: in たっくん it is part of the name. */
 const HONORIFIC = /(.[\u3400-\u9fff\s])(さん|くん|ちゃん|君|様)$/;
@@ -8,7 +8,7 @@ const LONGEST_KANA_GIVEN_NAME = 5;
 
 /** Tells "山田 太郎 やまだ たろう", a name and its reading, from "山田 さくら", a name. */
 export function splitNameAndReading(text: string): { name: string; reading: string } {
-  const words = text.match(/\S+\s*/g) ?? [];
+  const words = wordsOf(text);
   const nameLength = words.length - countReadingWords(words.map((word) => word.trim()));
   const name = words.slice(0, nameLength).join('').trim();
   return { name: withoutHonorific(name), reading: words.slice(nameLength).join('') };

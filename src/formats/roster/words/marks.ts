@@ -1,4 +1,4 @@
-import { searchKey } from '../../domain/names';
+import { searchKey } from '../../../domain/names';
 
 const YES =
   /^([○◯〇◎●⚪⭕✓✔☑✅■★☆*れvo1y]|まる|丸|はい|可能?|有り?|あり|(でき|出来)(る|ます)|希望(する)?|担当|yes|true|ok)$/;

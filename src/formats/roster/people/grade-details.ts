@@ -1,5 +1,5 @@
-import type { Grade } from '../../domain/grades';
-import type { Doubts } from '../../domain/roster/entry';
+import type { Grade } from '../../../domain/grades';
+import type { Doubts } from '../../../domain/roster/entry';
 
 /**
  * The grade, if only one of those that `text` could mean is left once `hint` has narrowed them.

@@ -1,6 +1,9 @@
-import { unguard } from '../csv';
+import { unguard } from '../../csv';
 
 export type Grid = readonly (readonly string[])[];
+
+/** A text counts as one sheet with no name. */
+export type Sheet = Readonly<{ name: string; grid: Grid }>;
 
 /** A row that holds something. */
 export type Row = Readonly<{
@@ -26,6 +29,11 @@ export function toRows(grid: Grid): Row[] {
     if (cells.length > 0) rows.push({ number: index + 1, cells, width: written.length });
   });
   return rows;
+}
+
+/** Whether no blank row lies between the two. */
+export function adjoin(upper: Row, lower: Row): boolean {
+  return upper.number + 1 === lower.number;
 }
 
 export function filled(cells: readonly string[]): string[] {

@@ -1,18 +1,21 @@
-import type { Column } from './columns';
-import { gradesInColumn, isPlainlyGrade, isYearAlone } from './grade-words';
+import { columnOf, filled, type Row } from '../rows/rows';
+import { gradesInColumn, isPlainlyGrade, isYearAlone } from '../words/grade-words';
+import { isMarkField, isNameField, type Field } from '../words/headings';
+import { splitLine } from '../words/line-parts';
+import { couldBeName } from '../words/name-words';
+import { isPlainlyRoles } from '../words/role-words';
 import { doubtRivalNames, guessName, guessReading } from './guess-names';
-import { isMarkField, isNameField, type Field } from './headings';
-import { splitLine } from './line-parts';
-import { couldBeName } from './name-words';
-import { isPlainlyRoles } from './role-words';
-import { columnOf, filled, type Row } from './rows';
-import { mostly, unknown, type Sampled } from './sampled';
+import type { Column } from './layouts';
+import { mostly, unclaimed, type Sampled } from './sampled';
 
 const SAMPLE_ROWS = 40;
 /** An age, or years of experience. */
 const COUNT_OF_YEARS = /^[\d０-９]+[年歳才]$/;
 
-/** Tells from their cells what the columns with no known heading hold. None if it's no table. */
+/**
+ * Tells from their cells what the columns with no known heading hold. None if it's no table.
+ * Each guess claims a column by setting its `field`, so the surest guesses come first.
+ */
 export function guessFields(columns: readonly Column[], rows: readonly Row[]): Column[] {
   const sample = rows.filter(({ cells }) => filled(cells).length > 1).slice(0, SAMPLE_ROWS);
   const sampled = columns.map((column) => {
@@ -33,7 +36,7 @@ export function guessFields(columns: readonly Column[], rows: readonly Row[]): C
 /** 5年 may be years of experience. It counts only under no heading, and for want of better. */
 function guessGrade(columns: readonly Sampled[]): void {
   if (columns.some(({ field }) => field === 'grade')) return;
-  const candidates = unknown(columns).filter((column) => mostly(column, isPlainlyGrade));
+  const candidates = unclaimed(columns).filter((column) => mostly(column, isPlainlyGrade));
   const grade =
     candidates.find((column) => !mostly(column, isYearAlone) && !column.cells.some(isSchool)) ??
     candidates.find((column) => mostly(column, isYearAlone) && column.heading === '') ??
@@ -43,7 +46,7 @@ function guessGrade(columns: readonly Sampled[]): void {
 
 /** 中学生 or 桜小, beside 2年. */
 function guessSchool(columns: readonly Sampled[]): void {
-  const school = unknown(columns).find(
+  const school = unclaimed(columns).find(
     (column) =>
       column.cells.some(isSchool) && mostly(column, (cell) => gradesInColumn(cell).length > 0),
   );
@@ -73,9 +76,9 @@ function linesUp(columns: readonly Sampled[]): boolean {
   if (names.length === 0 || names.some(({ cells }) => cells.some(saysMoreThanName))) return false;
   if (hasStrayGrades(columns)) return false;
   if (has('grade')) return true;
-  if (has('roles')) return !unknown(columns).some((column) => mostly(column, saysMoreThanName));
+  if (has('roles')) return !unclaimed(columns).some((column) => mostly(column, saysMoreThanName));
   // With neither, further columns of names are further people.
-  const moreNames = unknown(columns).some((column) => mostly(column, couldBeName));
+  const moreNames = unclaimed(columns).some((column) => mostly(column, couldBeName));
   return !moreNames && (has('reading') || has('givenName'));
 }
 

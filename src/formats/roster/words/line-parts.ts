@@ -1,7 +1,7 @@
 import { cached } from './cached';
 import { isPlainlyGrade } from './grade-words';
 import { isLabel } from './headings';
-import { hasLetters, isOtherDetail } from './name-words';
+import { hasLetters, isOtherDetail, wordsOf } from './name-words';
 import { isPlainlyRoles } from './role-words';
 
 /** A stretch of a typed line. `text` is whatever is neither grade nor roles: mostly a name. */
@@ -18,7 +18,8 @@ const JOINED_GRADE =
   /([^\s\d０-９ -~]{2}?)((?:小学?校?|中学?校?|高校?)?[1-6１-６]年生?|[小中高][1-6１-６])/g;
 /** The dots of 山田・小3・鉦 separate. That of ジョン・スミス, between katakana, doesn't. */
 const SEPARATING_DOT = /[・･](?![ァ-ヶｦ-ﾝ])|([^ァ-ーｦ-ﾟ])[・･]/g;
-const LONGEST_PHRASE = 4;
+const POLITE_ENDING = /(です|[でを]お願いします)[!！\s]*$/;
+const MOST_WORDS_IN_VALUE = 4;
 
 /** Splits a line as people type one, such as "1. 山田 太郎（小3）鉦と太鼓". */
 export const splitLine = cached((line: string): readonly Part[] => {
@@ -32,11 +33,14 @@ export function withoutBullet(line: string): string {
 }
 
 const splitPhrase = cached((phrase: string): readonly Part[] => {
-  const words = wordsOf(phrase);
+  const words = wordsOf(phrase.replace(POLITE_ENDING, '')).flatMap(splitOffGrade);
   const parts: Part[] = [];
   for (let start = 0; start < words.length;) {
     const previous = parts[parts.length - 1];
-    const { kind, length } = longestKnown(words.slice(start, start + LONGEST_PHRASE), previous);
+    const { kind, length } = longestKnown(
+      words.slice(start, start + MOST_WORDS_IN_VALUE),
+      previous,
+    );
     const text = words.slice(start, start + length).join('');
     if (kind === 'text' && previous?.kind === 'text') {
       parts[parts.length - 1] = { kind, text: previous.text + text };
@@ -49,12 +53,6 @@ const splitPhrase = cached((phrase: string): readonly Part[] => {
     .map(({ kind, text }) => ({ kind, text: kind === 'text' ? withoutNoise(text) : text.trim() }))
     .filter(({ text }) => text !== '');
 });
-
-/** Each word keeps the space after it, so that a name is put together again as it was typed. */
-function wordsOf(phrase: string): string[] {
-  const words = phrase.replace(/(です|[でを]お願いします)[!！\s]*$/, '').match(/\S+\s*/g) ?? [];
-  return words.flatMap(splitOffGrade);
-}
 
 function splitOffGrade(word: string): string[] {
   if (isPlainlyGrade(word)) return [word];
@@ -84,7 +82,7 @@ function isNameThatLooksLikeRole([word = '', next = '']: readonly string[], prev
 /** Drops phone numbers, stray marks, and labels such as the 学年 of "学年：小3". */
 function withoutNoise(text: string): string {
   const isNoise = (word: string) => !hasLetters(word) || isOtherDetail(word) || isLabel(word);
-  return (text.match(/\S+\s*/g) ?? [])
+  return wordsOf(text)
     .filter((word) => !isNoise(word))
     .join('')
     .trim();

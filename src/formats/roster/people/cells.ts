@@ -1,5 +1,5 @@
-import type { Column } from './columns';
-import type { Field } from './headings';
+import type { Column } from '../columns/layouts';
+import type { Field } from '../words/headings';
 
 /** What one row has in one column. */
 export type Cell = Column & Readonly<{ text: string }>;

@@ -1,13 +1,13 @@
-import type { Details } from '../../domain/roster/entry';
+import type { Details } from '../../../domain/roster/entry';
+import type { Layout } from '../columns/layouts';
+import { filled } from '../rows/rows';
+import { gradesInColumn, isPlainlyGrade, isYearAlone } from '../words/grade-words';
+import { readMark } from '../words/marks';
+import { couldBeName, hasLetters, isFooter, isRemark } from '../words/name-words';
 import { textOf, type Cell } from './cells';
-import type { Layout } from './columns';
 import { gradeDetails } from './grade-details';
-import { gradesInColumn, isPlainlyGrade, isYearAlone } from './grade-words';
-import { readMark } from './marks';
 import { doubtsAboutName, readName } from './name-cells';
-import { couldBeName, hasLetters, isFooter, isRemark } from './name-words';
 import { readRoleCells } from './role-cells';
-import { filled } from './rows';
 
 const EXAMPLE = /^[(（]?(記入)?例[)）:：]?$/;
 

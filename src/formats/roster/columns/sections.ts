@@ -1,6 +1,6 @@
-import { isPlainlyGrade, isYearAlone } from './grade-words';
-import { isNameField, isReadingField, readHeading } from './headings';
-import type { Row } from './rows';
+import type { Row } from '../rows/rows';
+import { isPlainlyGrade, isYearAlone } from '../words/grade-words';
+import { isNameField, isReadingField, readHeading } from '../words/headings';
 
 /** The rows from one heading row to the next. Those above the first have no headings. */
 export type Section = { headingRows: Row[]; headings: readonly string[]; rows: Row[] };

@@ -1,6 +1,6 @@
-import { readHeading, type Field } from './headings';
-import { isKana } from './name-words';
-import type { Row } from './rows';
+import { adjoin, type Row } from '../rows/rows';
+import { readHeading, type Field } from '../words/headings';
+import { isKana } from '../words/name-words';
 import { holdsGrade } from './sections';
 
 const LOWEST_HEADING_ROW = 20;
@@ -28,7 +28,7 @@ function stackedColumn(rows: readonly Row[]): number | undefined {
   const upper = rows.slice(0, LOWEST_HEADING_ROW).find(({ cells }) => cells.some(headsReading));
   if (!upper) return undefined;
   const column = upper.cells.findIndex(headsReading);
-  const lower = rows.find(({ number }) => number === upper.number + 1);
+  const lower = rows.find((row) => adjoin(upper, row));
   if (!lower || holdsGrade(lower.cells)) return undefined;
   return heads('name', lower.cells[column] ?? '') ? column : undefined;
 }
@@ -37,7 +37,7 @@ function belongTogether(upper: Row, lower: Row, column: number): boolean {
   const reading = upper.cells[column] ?? '';
   const name = lower.cells[column] ?? '';
   const isReading = reading === '' || isKana(reading) || heads('reading', reading);
-  return upper.number + 1 === lower.number && isReading && name !== '' && !heads('reading', name);
+  return adjoin(upper, lower) && isReading && name !== '' && !heads('reading', name);
 }
 
 function join(upper: readonly string[], lower: Row, column: number): Row {

@@ -1,4 +1,4 @@
-import { ROLES } from '../../domain/roles';
+import { ROLES } from '../../../domain/roles';
 import { readRoles } from './role-words';
 
 const SPELLINGS = {

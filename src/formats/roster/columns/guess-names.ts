@@ -1,8 +1,8 @@
-import { lengthOf } from '../../domain/names';
-import { isMarkField, isNameField, isReadingField, readHeading } from './headings';
-import { readMark } from './marks';
-import { couldBeName, isKana, LONGEST_NAME_HALF } from './name-words';
-import { hasRepeats, mostly, unknown, type Sampled } from './sampled';
+import { lengthOf } from '../../../domain/names';
+import { isMarkField, isNameField, isReadingField, readHeading } from '../words/headings';
+import { readMark } from '../words/marks';
+import { couldBeName, isKana, LONGEST_NAME_HALF } from '../words/name-words';
+import { hasRepeats, mostly, unclaimed, type Sampled } from './sampled';
 
 const SHORTEST_WHOLE_READING = 5;
 
@@ -45,8 +45,8 @@ function givenNamesAfter(family: Sampled, columns: readonly Sampled[]): Sampled 
 export function guessReading(columns: readonly Sampled[]): void {
   if (columns.some(({ field }) => isReadingField(field))) return;
   const names = columns.filter(({ field }) => isNameField(field));
-  const rivals = unknown(columns).filter(holdsWholeNames);
-  const kana = unknown(columns).filter(holdsKana);
+  const rivals = unclaimed(columns).filter(holdsWholeNames);
+  const kana = unclaimed(columns).filter(holdsKana);
   const isBesideName = ({ index }: Sampled) =>
     names.some((name) => Math.abs(name.index - index) === 1);
   const isFurtherOn = ({ index }: Sampled) =>
@@ -69,7 +69,7 @@ export function doubtRivalNames(columns: readonly Sampled[]): void {
   const heading = readHeading(name.heading);
   const others = heading
     ? columns.filter((column) => column !== name && column.field === 'name' && holdsNames(column))
-    : unknown(columns).filter((column) => holdsWholeNames(column) || wasPassedOver(column, name));
+    : unclaimed(columns).filter((column) => holdsWholeNames(column) || wasPassedOver(column, name));
   // A heading such as 紹介者の名前, or a name that comes twice, hints at somebody else's column.
   const isVague = heading ? !heading.exact : hasRepeats(name);
   const rivals = others.filter((other) => isVague || !detailsLieBetween(name, other, columns));

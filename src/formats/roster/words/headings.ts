@@ -1,5 +1,5 @@
-import { searchKey } from '../../domain/names';
-import { ROLES, type Role } from '../../domain/roles';
+import { searchKey } from '../../../domain/names';
+import { ROLES, type Role } from '../../../domain/roles';
 import { cached } from './cached';
 import { isPlainlyRoles, readRoles } from './role-words';
 

@@ -1,5 +1,5 @@
-import { searchKey } from '../../domain/names';
-import { ROLES, type Role } from '../../domain/roles';
+import { searchKey } from '../../../domain/names';
+import { inRoleOrder, ROLES, type Role } from '../../../domain/roles';
 import { cached } from './cached';
 
 // The patterns here match a search key: lower case, half-width, in hiragana and without spaces.
@@ -34,16 +34,11 @@ export const readRoles = cached((text: string): RolesRead => {
     if (without !== rest) found.push(role);
     rest = without;
   }
-  return { roles: inOrder(found), understood: rest.replace(JOINING_WORDS, '') === '' };
+  return { roles: inRoleOrder(found), understood: rest.replace(JOINING_WORDS, '') === '' };
 });
 
 /** Whether the text names roles and says nothing else. */
 export function isPlainlyRoles(text: string): boolean {
   const { roles, understood } = readRoles(text);
   return understood && roles.length > 0;
-}
-
-/** Each role once, in the app's order. */
-export function inOrder(roles: readonly Role[]): Role[] {
-  return ROLES.filter((role) => roles.includes(role));
 }

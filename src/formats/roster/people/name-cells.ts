@@ -1,12 +1,12 @@
-import { lengthOf } from '../../domain/names';
-import type { Doubts, Naming } from '../../domain/roster/entry';
+import { lengthOf } from '../../../domain/names';
+import type { Doubts, Naming } from '../../../domain/roster/entry';
+import { filled } from '../rows/rows';
+import { isPlainlyGrade } from '../words/grade-words';
+import { isReadingField, type Field } from '../words/headings';
+import { withoutBullet } from '../words/line-parts';
+import { hasLetters, isGarbled, isKana, isSeveralNames } from '../words/name-words';
 import { textOf, type Cell } from './cells';
-import { isPlainlyGrade } from './grade-words';
-import { isReadingField, type Field } from './headings';
 import { withoutHonorific } from './line-names';
-import { withoutBullet } from './line-parts';
-import { hasLetters, isGarbled, isKana, isSeveralNames } from './name-words';
-import { filled } from './rows';
 
 const WITH_ASIDE = /^([^(（]+)[(（]([^)）]+)[)）]$/;
 const LATIN = /^[ -ɏ]+$/;
