@@ -34,3 +34,15 @@ export function pairsElsewhere(tables: readonly RotationTable[], tableId: string
   const pairs = tables.flatMap(({ id, rules }) => (id === tableId ? [] : rules.forbiddenPairs));
   return addPairs([], pairs);
 }
+
+/** The pairs that a table has in `before` and no longer has in `after`, each once. */
+export function pairsLost(
+  before: readonly RotationTable[],
+  after: readonly RotationTable[],
+): ForbiddenPair[] {
+  const kept = new Map(after.map(({ id, rules }) => [id, rules.forbiddenPairs]));
+  const lost = before.flatMap(({ id, rules }) =>
+    pairsNotIn(rules.forbiddenPairs, kept.get(id) ?? []),
+  );
+  return addPairs([], lost);
+}

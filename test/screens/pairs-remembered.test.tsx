@@ -60,3 +60,21 @@ test('merging a backup restores the pairs of a table whose family copy came firs
   await phone.answer('Merge');
   expect((await savedData(phone)).tables).toEqual([withPair]);
 });
+
+describe('the question before merging a newer copy that lacks a pair', () => {
+  async function questionFor(source: 'local' | 'imported') {
+    const newer = aTable(LINE_UPS, { title: 'Summer', source, updatedAt: LATER });
+    const { phone } = await launchApp({ members, tables: [withPair] });
+    await phone.tapFile(aTransferFile({ members, tables: [newer] }));
+    await press('Import');
+    return phone.alert.message;
+  }
+
+  test('says that the pair would be dropped', async () => {
+    expect(await questionFor('local')).toContain('This drops 1 forbidden pair');
+  });
+
+  test('has no warning for a family copy, which leaves the pair in place', async () => {
+    expect(await questionFor('imported')).toMatch(/Tables: 0 to add, 1 to update$/);
+  });
+});

@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const files = {
   openFile: 'Open a file',
   title: 'Import a file',
@@ -55,6 +57,8 @@ export const files = {
     confirmMerge: "Merge the file with this phone's data?",
     mergeCounts: (list: string, added: number, updated: number) =>
       `${list}: ${added} to add, ${updated} to update`,
+    mergeDropsPairs: (count: number) =>
+      `This drops ${counted(count, 'forbidden pair')} that the file's newer copy of a table lacks.`,
     confirmReplace: 'Replace all data on this phone?',
     replaceCounts: (going: string, coming: string) =>
       `Deleted from this phone: ${going}\nImported from the file: ${coming}\nThis can't be undone.`,

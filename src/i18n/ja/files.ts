@@ -56,6 +56,8 @@ export const files: typeof en = {
     replaceDetail: 'この端末のメンバー・当番表・設定を消して、ファイルの内容にします。',
     confirmMerge: 'この端末のデータと統合しますか？',
     mergeCounts: (list, added, updated) => `${list}：追加 ${added}、更新 ${updated}`,
+    mergeDropsPairs: (count) =>
+      `更新される当番表から、ファイルにない「同じ番にしない2人」${count}組が消えます。`,
     confirmReplace: 'この端末のデータをすべて置き換えますか？',
     replaceCounts: (going, coming) =>
       `消えるデータ：${going}\n取り込むデータ：${coming}\nこの操作は元に戻せません。`,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { countNews, merge, type GroupData } from '../../domain/merge';
+import { pairsLost } from '../../domain/pairs';
 import type { Transfer } from '../../formats/files/app-file';
 import type { Strings } from '../../i18n/strings';
 import { useApp } from '../../state/app-context';
@@ -61,7 +62,14 @@ function mergeQuestion(own: GroupData, incoming: GroupData, t: Strings) {
     const { added, updated } = countNews(own[list], merged[list]);
     return words.mergeCounts(t.common.tabs[list], added, updated);
   });
-  return { title: words.confirmMerge, message: lines.join('\n'), action: words.merge };
+  const dropped = pairsLost(own.tables, merged.tables).length;
+  if (dropped > 0) lines.push(words.mergeDropsPairs(dropped));
+  return {
+    title: words.confirmMerge,
+    message: lines.join('\n'),
+    action: words.merge,
+    destructive: dropped > 0,
+  };
 }
 
 function replaceQuestion(own: GroupData, incoming: GroupData, t: Strings) {
