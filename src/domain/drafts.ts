@@ -87,3 +87,11 @@ export function toDraft(table: RotationTable, { members, tables }: Group): Rotat
     },
   };
 }
+
+/** The turns whose labels go when a draft is generated, since its rules now ask for fewer turns. */
+export function turnsLosingLabels({ turns, rules }: RotationTable): number[] {
+  return turns
+    .slice(rules.turnCount)
+    .filter(({ label }) => label)
+    .map(({ index }) => index);
+}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pinSlot } from '../../src/domain/edits';
+import { labelTurn, pinSlot } from '../../src/domain/edits';
 import { aMember, aTable, someMembers } from '../support/builders';
 import { launchApp, savedData } from '../support/launch-app';
 import { doublePress, press, type } from '../support/person';
@@ -141,6 +141,13 @@ describe('reopened rules', () => {
     await press('Done');
     await press('Save');
     expect(await saved(phone)).toEqual(lopsided);
+  });
+
+  test('say beforehand which places go with the turns that are taken away', async () => {
+    const phone = await reopen(labelTurn(labelTurn(lopsided, 0, 'Station'), 1, 'Shrine'));
+    await setSteppers({ 'Number of turns': 1 });
+    await press('Regenerate');
+    expect(phone.alert.message).toContain('you lose the place noted for turn 2.');
   });
 
   test('tell of a pin whose turn is gone', async () => {

@@ -19,6 +19,8 @@ export const generation = {
   confirm: {
     title: 'Regenerate this table?',
     message: 'Every turn is assigned again, which overwrites your edits. Pinned slots stay.',
+    dropsPlaces: (turns: readonly number[]) =>
+      `With fewer turns, you lose the ${turns.length === 1 ? 'place' : 'places'} noted for ${turnList(turns)}.`,
   },
   nobodyLeft: {
     title: 'Nobody is taking part',

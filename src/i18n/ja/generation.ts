@@ -17,6 +17,7 @@ export const generation: typeof en = {
   confirm: {
     title: '当番表を作り直しますか？',
     message: 'すべての番を割り当て直すため、手直しした内容は上書きされます。固定した枠は残ります。',
+    dropsPlaces: (turns) => `交代の回数が減るため、${turnList(turns)}に入力した場所は消えます。`,
   },
   nobodyLeft: {
     title: '参加するメンバーがいません',

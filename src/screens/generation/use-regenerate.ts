@@ -1,8 +1,9 @@
 import { generateTable } from '../../assigner/generate';
-import { toDraft } from '../../domain/drafts';
+import { toDraft, turnsLosingLabels } from '../../domain/drafts';
 import type { DroppedPin } from '../../domain/pins';
 import type { RotationTable } from '../../domain/table';
 import { droppedPinLines } from '../../i18n/dropped-pins';
+import type { Strings } from '../../i18n/strings';
 import { useApp } from '../../state/app-context';
 import { commitTable } from '../../state/table-actions';
 import { useDialogs } from '../../ui/use-dialogs';
@@ -28,8 +29,8 @@ export function useRegenerate(table: RotationTable) {
       await tell(words.nobodyLeft.title, words.nobodyLeft.message);
       return false;
     }
-    const agreed = await confirm({ ...words.confirm, action: words.regenerate, destructive: true });
-    const plan = agreed && (await search.run((seed) => generateTable(draft, seed)));
+    if (!(await confirm(regenerateQuestion(draft, t)))) return false;
+    const plan = await search.run((seed) => generateTable(draft, seed));
     if (!plan) return false;
 
     commitTable(app, plan.table);
@@ -43,4 +44,11 @@ export function useRegenerate(table: RotationTable) {
   }
 
   return { regenerate: () => once.run(() => regenerateAs(table)), regenerateAs, search };
+}
+
+function regenerateQuestion(draft: RotationTable, { generation: words }: Strings) {
+  const { title, message, dropsPlaces } = words.confirm;
+  const turns = turnsLosingLabels(draft);
+  const lines = turns.length > 0 ? [message, dropsPlaces(turns)] : [message];
+  return { title, message: lines.join('\n'), action: words.regenerate, destructive: true };
 }
