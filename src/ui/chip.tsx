@@ -44,18 +44,15 @@ type ChoiceProps<Value> = {
   labelOf(option: Value): string;
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
-  /** The chips share the whole width. */
-  fills?: boolean;
 };
 
-/** One choice among a few, all in view. */
+/** One choice among a few, which share the whole width. */
 export function ChoiceChips<Value extends string>({
   label,
   options,
   labelOf,
   value,
   onChange,
-  fills,
 }: ChoiceProps<Value>) {
   return (
     <Row wraps role="radiogroup" aria-label={label}>
@@ -66,7 +63,7 @@ export function ChoiceChips<Value extends string>({
           label={labelOf(option)}
           checked={option === value}
           onPress={() => onChange(option)}
-          fills={fills}
+          fills
         />
       ))}
     </Row>

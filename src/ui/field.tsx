@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { ProblemLine } from './problem-line';
 import { Text } from './text';
-import { BORDER, RADIUS, SIZE, SPACE } from './theme';
+import { BORDER, RADIUS, SPACE } from './theme';
 import { useAnnouncement } from './use-announcement';
 import { useTheme } from './use-theme';
 
@@ -29,15 +29,7 @@ export function Field({ label, hint, error, children }: FieldWords & { children:
 
 export function FieldError({ error }: { error?: string }) {
   useAnnouncement(error);
-  if (!error) return null;
-  return (
-    <Row gap="xs">
-      <Icon name="problem" color="problem" size={SIZE.smallIcon} />
-      <Text variant="label" color="problem">
-        {error}
-      </Text>
-    </Row>
-  );
+  return error ? <ProblemLine text={error} /> : null;
 }
 
 type BoxProps = { focused?: boolean; invalid?: boolean; children: ReactNode };

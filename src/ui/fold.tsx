@@ -10,15 +10,14 @@ import { SPACE } from './theme';
 type Props = {
   title: string;
   /** What is set inside, so that nothing is hidden while it is folded. */
-  summary?: string;
-  icon?: IconName;
-  startsOpen?: boolean;
+  summary: string;
+  icon: IconName;
   children: ReactNode;
 };
 
 /** A card that keeps rare options out of the way. */
-export function Fold({ title, summary, icon, startsOpen = false, children }: Props) {
-  const [open, setOpen] = useState(startsOpen);
+export function Fold({ title, summary, icon, children }: Props) {
+  const [open, setOpen] = useState(false);
   return (
     <Card holdsRows>
       <ListRow

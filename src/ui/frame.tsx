@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Column } from './layout';
 import { TextScale } from './text-scale';
-import { BORDER, SIZE, SPACE, TEXT_SCALE } from './theme';
+import { BORDER, CONTENT_COLUMN, SIZE, SPACE, TEXT_SCALE } from './theme';
 import { useTheme } from './use-theme';
 
 export type FrameProps = {
@@ -32,7 +32,7 @@ export function Frame({ scrolls = true, footer, bottomInset, bottomGap = 0, chil
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SIZE.target}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.body]}
+          contentContainerStyle={[CONTENT_COLUMN, styles.body]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -48,7 +48,7 @@ export function Frame({ scrolls = true, footer, bottomInset, bottomGap = 0, chil
             { backgroundColor: colors.background, borderColor: colors.line },
           ]}
         >
-          <Column style={[styles.column, styles.footer]}>
+          <Column style={[CONTENT_COLUMN, styles.footer]}>
             <TextScale most={TEXT_SCALE.bar}>{footer}</TextScale>
           </Column>
         </KeyboardStickyView>
@@ -59,7 +59,6 @@ export function Frame({ scrolls = true, footer, bottomInset, bottomGap = 0, chil
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  column: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   body: { flexGrow: 1, padding: SPACE.l, gap: SPACE.l },
   footerEdge: { borderTopWidth: BORDER.thin },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },

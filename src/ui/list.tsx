@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-import { SIZE, SPACE } from './theme';
+import { CONTENT_COLUMN, SPACE } from './theme';
 
 type Props<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
 
@@ -21,8 +21,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     padding: SPACE.l,
-    width: '100%',
-    maxWidth: SIZE.content,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
   },
 });

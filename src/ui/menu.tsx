@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from './theme';
 import { useCanPresent } from './use-can-present';
 import { useTheme } from './use-theme';
 
-export type MenuItem = { icon: IconName; title: string; detail?: string; onPress(): unknown };
+export type MenuItem = { icon: IconName; title: string; onPress(): unknown };
 
 type Props = { title: string; items: readonly MenuItem[]; onClose(): void };
 

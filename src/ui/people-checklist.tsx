@@ -9,9 +9,13 @@ export type Ids = readonly string[];
 
 /** Ticks all of `people`, or unticks them if they all are already. */
 export function toggleAll(ticked: Ids, people: readonly Person[]): string[] {
-  const ids = new Set(people.map(({ id }) => id));
-  const others = ticked.filter((id) => !ids.has(id));
-  return others.length + ids.size === ticked.length ? others : [...others, ...ids];
+  const ids = new Set(ticked);
+  const allTicked = people.every(({ id }) => ids.has(id));
+  for (const { id } of people) {
+    if (allTicked) ids.delete(id);
+    else ids.add(id);
+  }
+  return [...ids];
 }
 
 type Props = {

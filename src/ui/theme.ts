@@ -1,6 +1,6 @@
 import type { Role } from '../domain/roles';
 
-export type Scheme = 'light' | 'dark';
+type Scheme = 'light' | 'dark';
 
 /** A colour for text and icons, with the tint that goes behind it. */
 export type Tint = { ink: string; soft: string };
@@ -68,7 +68,7 @@ export const THEME: Record<Scheme, Theme> = {
   },
 };
 
-export const SPACE = { xxs: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const SPACE = { xxs: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
 export const RADIUS = { tag: 4, control: 8, card: 10, sheet: 20 } as const;
 
@@ -81,9 +81,10 @@ export const SIZE = {
   smallIcon: 18,
   icon: 22,
   largeIcon: 30,
-  /** Lines of text stop growing here on a tablet. */
-  content: 640,
 } as const;
+
+/** Fills a phone's width. On a tablet it stops growing, so that lines stay short enough to read. */
+export const CONTENT_COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
 

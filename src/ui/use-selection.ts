@@ -1,13 +1,14 @@
 import { useCallback, useState } from 'react';
 
 /** What is ticked in a list. `toggle` never changes, so memoised rows can take it. */
-export function useSelection(initial: Iterable<string> = []) {
+export function useSelection(initial: Iterable<string>) {
   const [selected, setSelected] = useState<ReadonlySet<string>>(() => new Set(initial));
 
   const toggle = useCallback((key: string) => {
     setSelected((before) => {
       const after = new Set(before);
-      if (!after.delete(key)) after.add(key);
+      if (before.has(key)) after.delete(key);
+      else after.add(key);
       return after;
     });
   }, []);

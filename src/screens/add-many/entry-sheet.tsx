@@ -4,9 +4,8 @@ import type { Step } from '../../domain/roster/plan';
 import type { Question } from '../../domain/roster/questions';
 import { describeQuestion } from '../../i18n/roster-question';
 import { Button } from '../../ui/button';
-import { Field } from '../../ui/field';
-import { GradeChooser } from '../../ui/grade-chooser';
-import { RoleChooser } from '../../ui/role-chooser';
+import { GradeField } from '../../ui/grade-field';
+import { RolesField } from '../../ui/roles-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -64,20 +63,18 @@ export function EntrySheet({ step, onChange, onClose }: Props) {
         placeholder={stored?.reading}
         onChangeText={(reading) => onChange({ ...entry, reading: reading.trim() })}
       />
-      <Field label={fields.grade} error={gradeError}>
-        <GradeChooser
-          label={fields.grade}
-          value={entry.grade ?? keptGrade}
-          onChange={(grade) => onChange(answerGrade(entry, grade))}
-        />
-      </Field>
-      <Field label={fields.roles} error={rolesError}>
-        <RoleChooser
-          label={fields.roles}
-          value={entry.roles.length > 0 ? entry.roles : keptRoles}
-          onChange={(roles) => onChange(answerRoles(entry, roles))}
-        />
-      </Field>
+      <GradeField
+        label={fields.grade}
+        error={gradeError}
+        value={entry.grade ?? keptGrade}
+        onChange={(grade) => onChange(answerGrade(entry, grade))}
+      />
+      <RolesField
+        label={fields.roles}
+        error={rolesError}
+        value={entry.roles.length > 0 ? entry.roles : keptRoles}
+        onChange={(roles) => onChange(answerRoles(entry, roles))}
+      />
       <Button kind="quiet" label={t.roster.answers.skipRow} onPress={skip} />
     </Sheet>
   );

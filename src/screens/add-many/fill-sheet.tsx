@@ -6,12 +6,11 @@ import type { Step } from '../../domain/roster/plan';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { Divider } from '../../ui/divider';
-import { Field } from '../../ui/field';
-import { GradeChooser } from '../../ui/grade-chooser';
+import { GradeField } from '../../ui/grade-field';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { CheckRow } from '../../ui/list-row';
-import { RoleChooser } from '../../ui/role-chooser';
+import { RolesField } from '../../ui/roles-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useSelection } from '../../ui/use-selection';
@@ -70,22 +69,18 @@ export function FillSheet({ gaps, onChange, onClose }: Props) {
             <Text variant="detail" color="muted">
               {fill.hint}
             </Text>
-            <Field label={fields.grade}>
-              <GradeChooser
-                label={fields.grade}
-                value={filling.grade}
-                onChange={(grade) =>
-                  setFilling({ ...filling, grade: grade === filling.grade ? null : grade })
-                }
-              />
-            </Field>
-            <Field label={fields.roles}>
-              <RoleChooser
-                label={fields.roles}
-                value={filling.roles}
-                onChange={(roles) => setFilling({ ...filling, roles })}
-              />
-            </Field>
+            <GradeField
+              label={fields.grade}
+              value={filling.grade}
+              onChange={(grade) =>
+                setFilling({ ...filling, grade: grade === filling.grade ? null : grade })
+              }
+            />
+            <RolesField
+              label={fields.roles}
+              value={filling.roles}
+              onChange={(roles) => setFilling({ ...filling, roles })}
+            />
             <CheckRow
               title={fill.everyone}
               checked={allTicked}

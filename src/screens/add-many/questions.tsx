@@ -11,10 +11,8 @@ import { describeQuestion } from '../../i18n/roster-question';
 import type { Strings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { waitOutDoubleTap } from '../../ui/double-tap';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { SIZE } from '../../ui/theme';
+import { ProblemLine } from '../../ui/problem-line';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
 import { roleList } from './step-words';
@@ -49,12 +47,7 @@ export function Questions({ entry, questions, onChange, onEdit }: Props) {
         const answers = answersTo(question, entry, t);
         return (
           <Column key={question.kind}>
-            <Row gap="xs">
-              <Icon name="problem" color="problem" size={SIZE.smallIcon} />
-              <Text variant="label" color="problem">
-                {describeQuestion(question, t)}
-              </Text>
-            </Row>
+            <ProblemLine text={describeQuestion(question, t)} />
             {answers.length > 0 && (
               <Row wraps>
                 {answers.map(({ label, changed }) => (

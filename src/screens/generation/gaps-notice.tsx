@@ -10,7 +10,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { WarningBar } from './warning-bar';
+import { WarningBar } from '../../ui/warning-bar';
 
 type Props = { table: RotationTable };
 

@@ -2,9 +2,9 @@ import { useSelector } from '@tanstack/react-form';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { MAX_LENGTH } from '../../domain/limits';
-import { Field, FieldError } from '../../ui/field';
-import { GradeChooser } from '../../ui/grade-chooser';
-import { RoleChooser } from '../../ui/role-chooser';
+import { FieldError } from '../../ui/field';
+import { GradeField } from '../../ui/grade-field';
+import { RolesField } from '../../ui/roles-field';
 import { TextField } from '../../ui/text-field';
 import { useStrings } from '../../ui/use-strings';
 import type { MemberFormApi } from './use-member-form';
@@ -21,16 +21,22 @@ export function MemberFields({ form, focusesName }: Props) {
       <NameFields form={form} focusesName={focusesName} />
       <form.Field name="grade">
         {({ state, handleChange }) => (
-          <Field label={labels.grade} error={state.meta.isValid ? undefined : words.noGrade}>
-            <GradeChooser label={labels.grade} value={state.value} onChange={handleChange} />
-          </Field>
+          <GradeField
+            label={labels.grade}
+            error={state.meta.isValid ? undefined : words.noGrade}
+            value={state.value}
+            onChange={handleChange}
+          />
         )}
       </form.Field>
       <form.Field name="roles">
         {({ state, handleChange }) => (
-          <Field label={labels.roles} error={state.meta.isValid ? undefined : words.noRoles}>
-            <RoleChooser label={labels.roles} value={state.value} onChange={handleChange} />
-          </Field>
+          <RolesField
+            label={labels.roles}
+            error={state.meta.isValid ? undefined : words.noRoles}
+            value={state.value}
+            onChange={handleChange}
+          />
         )}
       </form.Field>
       <form.Field name="note">

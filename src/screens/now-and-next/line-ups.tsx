@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SIZE, SPACE } from '../../ui/theme';
+import { CONTENT_COLUMN, SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 import { LineUpBoard } from './line-up-board';
@@ -62,9 +62,7 @@ export function LineUps({ table, turn, followedId, header }: Props) {
 const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZE.content,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,

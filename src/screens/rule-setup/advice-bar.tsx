@@ -7,7 +7,7 @@ import type { PossiblePlayer } from '../../domain/member';
 import { useApp } from '../../state/app-context';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { WarningBar } from '../generation/warning-bar';
+import { WarningBar } from '../../ui/warning-bar';
 import { AdviceSheet } from './advice-sheet';
 import { causeTexts } from './advice-text';
 import { toRules, type RuleValues } from './form-values';

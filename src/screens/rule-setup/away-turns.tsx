@@ -45,7 +45,6 @@ export function AwayTurns({ range, turnCount, timing, onChange }: Props) {
   return (
     <Section title={words.when}>
       <ChoiceChips
-        fills
         label={words.when}
         options={KINDS}
         labelOf={(kind) => words.kinds[kind]}

@@ -45,7 +45,6 @@ function Appearance() {
     <Column gap="l">
       <Field label={data.theme}>
         <ChoiceChips
-          fills
           label={data.theme}
           options={THEMES}
           labelOf={(theme) => data.themes[theme]}
@@ -55,7 +54,6 @@ function Appearance() {
       </Field>
       <Field label={data.language}>
         <ChoiceChips
-          fills
           label={data.language}
           options={LANGUAGES}
           labelOf={(language) => data.languages[language]}

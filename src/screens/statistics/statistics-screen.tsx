@@ -41,7 +41,6 @@ export function StatisticsScreen({ table }: { table: RotationTable }) {
     <Column gap="m" style={styles.margins}>
       {others !== '' && (
         <ChoiceChips
-          fills
           label={words.scope}
           options={SCOPES}
           labelOf={(option) => words.scopes[option]}

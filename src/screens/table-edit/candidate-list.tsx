@@ -5,10 +5,10 @@ import type { RotationTable, SlotAddress } from '../../domain/table';
 import { useStore } from '../../state/app-context';
 import { Badge } from '../../ui/badge';
 import { PeopleList } from '../../ui/people-list';
+import { ProblemLines } from '../../ui/problem-line';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
-import { Reasons } from '../turn-pager/reasons';
 import { ChoiceRow } from './choice-row';
 
 type Props = {
@@ -57,7 +57,7 @@ const CandidateRow = memo(function CandidateRow({ candidate, onPick }: RowProps)
       onPress={() => onPick(id)}
     >
       {inTurn && <Text variant="label">{table.picker.inTurn}</Text>}
-      <Reasons reasons={reasons} />
+      <ProblemLines texts={reasons} />
     </ChoiceRow>
   );
 });

@@ -9,13 +9,13 @@ import { Divider } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
+import { ProblemLines } from '../../ui/problem-line';
 import { Text } from '../../ui/text';
 import { SearchField } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
-import { Reasons } from '../turn-pager/reasons';
 import { ChoiceRow } from './choice-row';
 
 type Props = {
@@ -77,7 +77,7 @@ const PartnerRow = memo(function PartnerRow({ table, partner, nameOf, onPick }: 
       badge={<RoleBadge role={role} />}
       onPress={() => onPick(at)}
     >
-      <Reasons reasons={reasons} />
+      <ProblemLines texts={reasons} />
     </ChoiceRow>
   );
 });

@@ -7,12 +7,12 @@ import type { RotationTable, Slot, SlotAddress } from '../../domain/table';
 import { violationsOf } from '../../domain/violations';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { ProblemLines } from '../../ui/problem-line';
 import { Text } from '../../ui/text';
 import { SIZE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
-import { Reasons } from './reasons';
 
 type Props = {
   table: RotationTable;
@@ -73,7 +73,7 @@ const SlotView = memo(function SlotView(props: ViewProps) {
     <>
       <View style={styles.fills}>
         <Occupant person={person} />
-        <Reasons reasons={reasons} />
+        <ProblemLines texts={reasons} />
       </View>
       {slot.pinned && <Icon name="pin" color="accent" />}
     </>

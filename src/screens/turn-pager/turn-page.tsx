@@ -6,7 +6,7 @@ import { violationsOf } from '../../domain/violations';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SIZE, SPACE } from '../../ui/theme';
+import { CONTENT_COLUMN, SIZE, SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
 import { NameGroup } from './name-group';
@@ -87,9 +87,7 @@ function TurnHeading({ table, turn, headingAction }: Props) {
 
 const styles = StyleSheet.create({
   page: {
-    width: '100%',
-    maxWidth: SIZE.content,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     gap: SPACE.s,
     padding: SPACE.l,
     paddingTop: SPACE.xs,

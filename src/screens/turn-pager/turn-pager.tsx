@@ -4,7 +4,7 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { Turn } from '../../domain/table';
 import { Divider } from '../../ui/divider';
 import { TextScale } from '../../ui/text-scale';
-import { SIZE, SPACE, TEXT_SCALE } from '../../ui/theme';
+import { CONTENT_COLUMN, SPACE, TEXT_SCALE } from '../../ui/theme';
 import { usePageGesture } from './use-page-gesture';
 import type { Paging } from './use-paging';
 
@@ -65,9 +65,7 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
 const styles = StyleSheet.create({
   header: { flexGrow: 0, maxHeight: '35%' },
   headerContent: {
-    width: '100%',
-    maxWidth: SIZE.content,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACE.l,
     paddingBottom: SPACE.s,
     gap: SPACE.xs,

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACE } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useLargeText } from '../../ui/use-large-text';
-import { useTheme } from '../../ui/use-theme';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { RADIUS, SPACE } from './theme';
+import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
+import { useTheme } from './use-theme';
 
 type Props = {
   title: string;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ROLES, type Role } from '../domain/roles';
 import { CheckMark } from './check-mark';
+import { Field, type FieldWords } from './field';
 import { Row } from './layout';
 import { RoleIcon } from './role-icon';
 import { Text } from './text';
@@ -10,31 +11,38 @@ import { useLargeText } from './use-large-text';
 import { useStrings } from './use-strings';
 import { useTheme } from './use-theme';
 
-type Props = {
-  /** Names the group for screen readers. */
-  label: string;
+type Props = FieldWords & {
   value: readonly Role[];
   onChange(roles: Role[]): void;
 };
 
-export function RoleChooser({ label, value, onChange }: Props) {
-  const isLargeText = useLargeText();
+export function RolesField({ value, onChange, ...words }: Props) {
+  const largeText = useLargeText();
 
   function toggle(toggled: Role) {
-    onChange(ROLES.filter((role) => value.includes(role) !== (role === toggled)));
+    const chosen = new Set(value);
+    if (chosen.has(toggled)) chosen.delete(toggled);
+    else chosen.add(toggled);
+    onChange(ROLES.filter((role) => chosen.has(role)));
   }
 
   return (
-    <Row role="group" aria-label={label} style={[styles.tiles, isLargeText && styles.stacked]}>
-      {ROLES.map((role) => (
-        <RoleTile
-          key={role}
-          role={role}
-          checked={value.includes(role)}
-          onPress={() => toggle(role)}
-        />
-      ))}
-    </Row>
+    <Field {...words}>
+      <Row
+        role="group"
+        aria-label={words.label}
+        style={[styles.tiles, largeText && styles.stacked]}
+      >
+        {ROLES.map((role) => (
+          <RoleTile
+            key={role}
+            role={role}
+            checked={value.includes(role)}
+            onPress={() => toggle(role)}
+          />
+        ))}
+      </Row>
+    </Field>
   );
 }
 

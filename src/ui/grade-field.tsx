@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Grade } from '../domain/grades';
 import { Chip } from './chip';
+import { Field, type FieldWords } from './field';
 import { Column, Row } from './layout';
 import { useStrings } from './use-strings';
 
@@ -17,14 +18,12 @@ const ROWS: Grade[][][] = [
   [['Preschool'], ['Adult']],
 ];
 
-type Props = {
-  /** Names the group for screen readers. */
-  label: string;
+type Props = FieldWords & {
   value: Grade | null;
   onChange(grade: Grade): void;
 };
 
-export function GradeChooser({ label, value, onChange }: Props) {
+export function GradeField({ value, onChange, ...words }: Props) {
   const { grades } = useStrings().common;
   const chip = (grade: Grade) => (
     <Chip
@@ -37,17 +36,19 @@ export function GradeChooser({ label, value, onChange }: Props) {
     />
   );
   return (
-    <Column role="radiogroup" aria-label={label}>
-      {ROWS.map((halves) => (
-        <Row key={halves.join()} wraps>
-          {halves.map((half) => (
-            <Row key={half.join()} style={styles.half}>
-              {half.map(chip)}
-            </Row>
-          ))}
-        </Row>
-      ))}
-    </Column>
+    <Field {...words}>
+      <Column role="radiogroup" aria-label={words.label}>
+        {ROWS.map((halves) => (
+          <Row key={halves.join()} wraps>
+            {halves.map((half) => (
+              <Row key={half.join()} style={styles.half}>
+                {half.map(chip)}
+              </Row>
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </Field>
   );
 }
 
