@@ -22,10 +22,14 @@ export function tableNames(
   t: Strings,
 ): TableNames {
   const people = peopleOf(table);
-  return rememberedNames(t)(table.source === 'local' ? members : people)(people);
+  const listed = table.source === 'local' ? members : people;
+  return rememberedNames(t)(listed)(people);
 }
 
-/** Many parts of a screen ask. An edit leaves the answer the same object, so their rows stay drawn. */
+/**
+ * `namesOf`, remembered by each of its three arguments in turn. An edit changes none of them, so it
+ * gives the same object again, and memoised rows that take it aren't redrawn.
+ */
 const rememberedNames = remembered((t: Strings) =>
   remembered((listed: People) => remembered((people: People) => namesOf(people, listed, t))),
 );

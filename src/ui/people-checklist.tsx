@@ -1,5 +1,6 @@
 import { memo, useCallback } from 'react';
 import type { Person } from '../domain/member';
+import { roleList } from '../i18n/role-list';
 import { Badge } from './badge';
 import { CheckRow } from './list-row';
 import { PeopleList } from './people-list';
@@ -28,7 +29,7 @@ type Props = {
 };
 
 export function PeopleChecklist({ people, tickedIds, onChange, oneByOne }: Props) {
-  const { setup } = useStrings();
+  const { common } = useStrings();
   const ticked = new Set(tickedIds);
   const toggle = useCallback(
     (some: readonly Person[]) => onChange((ids) => toggleAll(ids, some)),
@@ -42,7 +43,7 @@ export function PeopleChecklist({ people, tickedIds, onChange, oneByOne }: Props
         !oneByOne &&
         shown.length > 0 && (
           <CheckRow
-            title={setup.members.allShown(shown.length)}
+            title={common.allShown(shown.length)}
             checked={shown.every(({ id }) => ticked.has(id))}
             onPress={() => toggle(shown)}
           />
@@ -58,15 +59,13 @@ export function PeopleChecklist({ people, tickedIds, onChange, oneByOne }: Props
 type RowProps = { person: Person; checked: boolean; onToggle(people: readonly Person[]): void };
 
 const PersonRow = memo(function PersonRow({ person, checked, onToggle }: RowProps) {
-  const { common } = useStrings();
-  const grade = common.grades[person.grade];
-  const roles = common.list(person.roles.map((role) => common.roles[role]));
+  const t = useStrings();
   return (
     <CheckRow
       title={person.name}
-      detail={roles}
+      detail={roleList(person.roles, t)}
       checked={checked}
-      aside={<Badge text={grade} />}
+      aside={<Badge text={t.common.grades[person.grade]} />}
       onPress={() => onToggle([person])}
     />
   );

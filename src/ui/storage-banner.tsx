@@ -20,7 +20,7 @@ export function StorageBanner() {
   const loadFailed = unreadable.length > 0 && !unreadableDismissed;
   if (!isInFront || !(saveFailed || loadFailed)) return null;
 
-  const { storage } = t.data;
+  const { storage } = t;
   const retry = async () => {
     if (!(await retryStorage(app))) await tell(storage.stillFailing, storage.stillFailingAdvice);
   };

@@ -1,5 +1,4 @@
-import { counted } from './common';
-import { turnList } from './generation';
+import { counted, turnList } from './common';
 
 const restOf = (turns: number) => (turns === 1 ? "1 turn's rest" : `${turns} turns' rest`);
 

@@ -2,6 +2,7 @@ import { localDate, timeOfDayOf, type CalendarDay } from '../../domain/calendar'
 import type { Grade } from '../../domain/grades';
 import type { Role } from '../../domain/roles';
 import type { RuleName } from '../../domain/rules';
+import { toRanges } from '../../domain/turn-ranges';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
@@ -12,6 +13,14 @@ const dateText = (date: Date) =>
 /** "1 turn", "2 turns". */
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
+}
+
+/** "turn 2", "turns 2, 4–6". Takes indexes, which count from 0. */
+export function turnList(turns: readonly number[]): string {
+  const ranges = toRanges(turns).map(({ from, to }) =>
+    from === to ? `${from + 1}` : `${from + 1}–${to + 1}`,
+  );
+  return `${turns.length === 1 ? 'turn' : 'turns'} ${ranges.join(', ')}`;
 }
 
 export const common = {
@@ -79,6 +88,7 @@ export const common = {
   decrease: (label: string) => `Decrease: ${label}`,
 
   allGrades: 'All grades',
+  allShown: (count: number) => `Everyone shown (${count})`,
   search: 'Search',
   searchByName: 'Search by name',
   noMatches: 'No matches',

@@ -1,5 +1,4 @@
-import { counted } from './common';
-import { turnList } from './generation';
+import { counted, turnList } from './common';
 
 export const day = {
   title: 'Now and next',

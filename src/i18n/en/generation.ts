@@ -1,15 +1,6 @@
 import type { GapCause } from '../../domain/gaps';
 import type { DroppedPin } from '../../domain/pins';
-import { toRanges } from '../../domain/turn-ranges';
-import { counted } from './common';
-
-/** "turn 2", "turns 2, 4–6". Takes indexes, which count from 0. */
-export function turnList(turns: readonly number[]): string {
-  const ranges = toRanges(turns).map(({ from, to }) =>
-    from === to ? `${from + 1}` : `${from + 1}–${to + 1}`,
-  );
-  return `${turns.length === 1 ? 'turn' : 'turns'} ${ranges.join(', ')}`;
-}
+import { counted, turnList } from './common';
 
 export const generation = {
   searching: 'Looking for the best table…',

@@ -33,7 +33,6 @@ export const setup = {
   members: {
     title: 'Members taking part',
     summary: (chosen: number, all: number) => `${chosen} of ${counted(all, 'member')}`,
-    allShown: (count: number) => `Everyone shown (${count})`,
     andMore: (names: string, count: number) => `${names} and ${count} more`,
   },
 

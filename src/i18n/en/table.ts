@@ -1,5 +1,4 @@
-import { common } from './common';
-import { turnList } from './generation';
+import { common, turnList } from './common';
 
 export const table = {
   pager: {

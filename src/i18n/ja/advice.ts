@@ -1,5 +1,5 @@
 import type { advice as en } from '../en/advice';
-import { turnList } from './generation';
+import { turnList } from './common';
 
 function forRoles(roles: readonly string[]): string {
   if (roles.length === 0) return '全体で';

@@ -1,10 +1,19 @@
 import { localDate, timeOfDayOf } from '../../domain/calendar';
+import { toRanges } from '../../domain/turn-ranges';
 import type { common as en } from '../en/common';
 
 const WEEKDAYS = '日月火水木金土';
 
 const dateText = (date: Date) =>
   `${date.getFullYear()}年${date.getMonth() + 1}月${date.getDate()}日`;
+
+/** "2、4〜6番". Takes indexes, which count from 0. */
+export function turnList(turns: readonly number[]): string {
+  const ranges = toRanges(turns).map(({ from, to }) =>
+    from === to ? `${from + 1}` : `${from + 1}〜${to + 1}`,
+  );
+  return `${ranges.join('、')}番`;
+}
 
 export const common: typeof en = {
   appName: 'お囃子当番',
@@ -69,6 +78,7 @@ export const common: typeof en = {
   decrease: (label) => `${label}を減らす`,
 
   allGrades: '全学年',
+  allShown: (count) => `表示中の全員（${count}人）`,
   search: '検索',
   searchByName: '名前で検索',
   noMatches: '見つかりませんでした',

@@ -1,5 +1,5 @@
 import type { day as en } from '../en/day';
-import { turnList } from './generation';
+import { turnList } from './common';
 
 export const day: typeof en = {
   title: '当日の進行',

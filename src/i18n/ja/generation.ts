@@ -1,13 +1,5 @@
-import { toRanges } from '../../domain/turn-ranges';
 import type { generation as en } from '../en/generation';
-
-/** "2、4〜6番". Takes indexes, which count from 0. */
-export function turnList(turns: readonly number[]): string {
-  const ranges = toRanges(turns).map(({ from, to }) =>
-    from === to ? `${from + 1}` : `${from + 1}〜${to + 1}`,
-  );
-  return `${ranges.join('、')}番`;
-}
+import { turnList } from './common';
 
 export const generation: typeof en = {
   searching: 'よい組み合わせを探しています…',

@@ -33,7 +33,6 @@ export const setup: typeof en = {
   members: {
     title: '参加するメンバー',
     summary: (chosen, all) => `${all}人中${chosen}人`,
-    allShown: (count) => `表示中の全員（${count}人）`,
     andMore: (names, count) => `${names} ほか${count}人`,
   },
 

@@ -1,5 +1,5 @@
 import type { table as en } from '../en/table';
-import { turnList } from './generation';
+import { turnList } from './common';
 
 export const table: typeof en = {
   pager: {

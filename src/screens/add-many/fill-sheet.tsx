@@ -3,6 +3,7 @@ import type { FlatList } from 'react-native';
 import { fillGaps, type Filling } from '../../domain/roster/answers';
 import type { Entry } from '../../domain/roster/entry';
 import type { Step } from '../../domain/roster/plan';
+import { roleList } from '../../i18n/role-list';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { Divider } from '../../ui/divider';
@@ -15,7 +16,6 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useSelection } from '../../ui/use-selection';
 import { useStrings } from '../../ui/use-strings';
-import { roleList } from './step-words';
 import type { ChangeEntries } from './use-draft';
 
 const NOTHING: Filling = { grade: null, roles: [] };

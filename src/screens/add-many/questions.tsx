@@ -7,6 +7,7 @@ import {
 } from '../../domain/roster/answers';
 import type { Entry } from '../../domain/roster/entry';
 import type { Question } from '../../domain/roster/questions';
+import { roleList } from '../../i18n/role-list';
 import { describeQuestion } from '../../i18n/roster-question';
 import type { Strings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
@@ -15,7 +16,6 @@ import { Column, Row } from '../../ui/layout';
 import { ProblemLine } from '../../ui/problem-line';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
-import { roleList } from './step-words';
 import type { ChangeEntries } from './use-draft';
 
 type Props = {

@@ -1,4 +1,5 @@
 import { toListed, type ChangedField, type Listed, type Step } from '../../domain/roster/plan';
+import { roleList } from '../../i18n/role-list';
 import type { Strings } from '../../i18n/strings';
 
 /** An update's old and new, a line for each field that changes. */
@@ -21,7 +22,7 @@ export function changeLines(step: Step, t: Strings): string[] {
 export function spokenStep(step: Step, t: Strings): string {
   const { row, name, source, reading, grade, roles } = step.entry;
   const values = showsValues(step)
-    ? [reading, grade && t.common.grades[grade], roleList(roles, t)]
+    ? [reading, grade ? t.common.grades[grade] : '', roleList(roles, t)]
     : [];
   const title = step.kind === 'leftOut' ? source : name || t.roster.unnamed;
   const words = [
@@ -31,15 +32,11 @@ export function spokenStep(step: Step, t: Strings): string {
     ...values,
     ...changeLines(step, t),
   ];
-  return t.common.list(words.flatMap((word) => word || []));
+  return t.common.list(words.filter(Boolean));
 }
 
 export function showsValues({ kind }: Step): boolean {
   return kind === 'add' || kind === 'ask';
-}
-
-export function roleList(roles: Listed['roles'], { common }: Strings): string {
-  return common.list(roles.map((role) => common.roles[role]));
 }
 
 function valueOf(listed: Listed, field: Exclude<ChangedField, 'inactive'>, t: Strings): string {

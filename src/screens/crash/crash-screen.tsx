@@ -9,19 +9,19 @@ import { useExportAll } from '../settings/use-export-all';
 
 /** Takes the place of a screen that threw. The store and the other screens carry on. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { common, data } = useStrings();
+  const { common, crash, settings } = useStrings();
   const { exportAll, work } = useExportAll();
   // A tab has nothing beneath it, and the tab bar is the way out.
   const canGoBack = useNavigation().getState()?.type === 'stack';
-  useAnnouncement(data.crash.title);
+  useAnnouncement(crash.title);
 
   return (
     <Screen
       title={common.appName}
       footer={
         <>
-          <WorkProgress label={data.exporting} work={work} />
-          <Button icon="exportData" label={data.exportAll} onPress={exportAll} />
+          <WorkProgress label={settings.exporting} work={work} />
+          <Button icon="exportData" label={settings.exportAll} onPress={exportAll} />
           {canGoBack ? (
             <Button kind="main" label={common.backToTables} onPress={() => router.dismissTo('/')} />
           ) : (
@@ -30,7 +30,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         </>
       }
     >
-      <EmptyState title={data.crash.title} message={data.crash.message} />
+      <EmptyState title={crash.title} message={crash.message} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { roleGroups, timeAndPlace } from '../../domain/line-up';
+import { roleGroups } from '../../domain/line-up';
 import type { RotationTable, Turn } from '../../domain/table';
+import { spokenTurn } from '../../i18n/spoken-turn';
 import type { Strings } from '../../i18n/strings';
 import type { TableNames } from '../../i18n/table-names';
 
@@ -10,13 +11,11 @@ export function spokenLineUp(
   { nameOf }: TableNames,
   t: Strings,
 ): string {
-  const position = t.table.pager.spokenPosition(turn.index, table.turns.length);
-  const heading = t.common.list([position, timeAndPlace(table, turn)].filter(Boolean));
   const roles = roleGroups(turn).map(({ role, slots }) => {
     const names = slots.map(({ memberId }) =>
       memberId === null ? t.common.emptySlot : nameOf(memberId),
     );
     return t.common.labelled(t.common.roles[role], t.common.list(names));
   });
-  return [heading, ...roles].join('. ');
+  return [spokenTurn(table, turn, t), ...roles].join('. ');
 }

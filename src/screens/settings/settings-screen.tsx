@@ -16,20 +16,20 @@ import { useOpenFile } from '../import/use-open-file';
 import { useExportAll } from './use-export-all';
 
 export function SettingsScreen() {
-  const { common, data } = useStrings();
+  const { common, settings: words } = useStrings();
   const { exportAll, work } = useExportAll();
   return (
     <Screen
       title={common.tabs.settings}
-      footer={work.progress !== null && <WorkProgress label={data.exporting} work={work} />}
+      footer={work.progress !== null && <WorkProgress label={words.exporting} work={work} />}
     >
       <Column gap="xl">
         <Appearance />
         <Files onExportAll={exportAll} />
-        <Section title={data.privacy}>
+        <Section title={words.privacy}>
           <Row gap="m">
             <Icon name="privacy" color="accent" />
-            <Text variant="detail">{data.privacyStatement}</Text>
+            <Text variant="detail">{words.privacyStatement}</Text>
           </Row>
         </Section>
       </Column>
@@ -40,23 +40,23 @@ export function SettingsScreen() {
 function Appearance() {
   const app = useApp();
   const { settings } = useStore();
-  const { data } = useStrings();
+  const words = useStrings().settings;
   return (
     <Column gap="l">
-      <Field label={data.theme}>
+      <Field label={words.theme}>
         <ChoiceChips
-          label={data.theme}
+          label={words.theme}
           options={THEMES}
-          labelOf={(theme) => data.themes[theme]}
+          labelOf={(theme) => words.themes[theme]}
           value={settings.theme}
           onChange={(theme) => changeSettings(app, { theme })}
         />
       </Field>
-      <Field label={data.language}>
+      <Field label={words.language}>
         <ChoiceChips
-          label={data.language}
+          label={words.language}
           options={LANGUAGES}
-          labelOf={(language) => data.languages[language]}
+          labelOf={(language) => words.languages[language]}
           value={settings.language}
           onChange={(language) => changeSettings(app, { language })}
         />
@@ -67,30 +67,30 @@ function Appearance() {
 
 /** Both ways in take either kind of file: nobody has to know which one they were sent. */
 function Files({ onExportAll }: { onExportAll(): Promise<void> }) {
-  const { data, files } = useStrings();
+  const { files, settings: words } = useStrings();
   const openFile = useOpenFile();
   return (
     <>
-      <Section holdsRows title={data.backup} hint={data.exportAllPrivate}>
+      <Section holdsRows title={words.backup} hint={words.exportAllPrivate}>
         <ListRow
           icon="exportData"
-          title={data.exportAll}
-          detail={data.exportAllDetail}
+          title={words.exportAll}
+          detail={words.exportAllDetail}
           onPress={onExportAll}
         />
         <Divider />
         <ListRow
           icon="importData"
-          title={data.importAll}
-          detail={data.importAllDetail}
+          title={words.importAll}
+          detail={words.importAllDetail}
           onPress={openFile}
         />
       </Section>
-      <Section holdsRows title={data.received}>
+      <Section holdsRows title={words.received}>
         <ListRow
           icon="openFile"
           title={files.openFile}
-          detail={data.openFileDetail}
+          detail={words.openFileDetail}
           onPress={openFile}
         />
       </Section>

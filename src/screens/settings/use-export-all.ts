@@ -19,9 +19,9 @@ export function useExportAll() {
 
   const acceptsLack = (lacking: readonly Unreadable[]) =>
     confirm({
-      title: t.data.exportLacks,
-      message: t.data.exportLacksDetail(describeUnreadable(lacking, t)),
-      action: t.data.exportAnyway,
+      title: t.settings.exportLacks,
+      message: t.settings.exportLacksDetail(describeUnreadable(lacking, t)),
+      action: t.settings.exportAnyway,
     });
 
   async function exportAll() {
@@ -35,7 +35,7 @@ export function useExportAll() {
     const lacking = [...unreadable, ...leftOut];
     if (lacking.length > 0 && !(await acceptsLack(lacking))) return;
 
-    const name = t.data.transferFileName(calendarDayOf(device.now()));
+    const name = t.settings.transferFileName(calendarDayOf(device.now()));
     await share(() => device.shareFile({ kind: 'transfer', name, text: written.text }));
   }
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { nearestTurn } from '../../domain/current-turn';
-import { timeAndPlace } from '../../domain/line-up';
 import type { RotationTable } from '../../domain/table';
+import { spokenTurn } from '../../i18n/spoken-turn';
 import { useApp } from '../../state/app-context';
 import { useStrings } from '../../ui/use-strings';
 
@@ -14,15 +14,13 @@ export function usePaging(table: RotationTable): Paging {
   const t = useStrings();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useLocalSearchParams<{ turn?: string }>();
-  const count = table.turns.length;
   const turn = nearestTurn(table, Number(params.turn));
 
   function goTo(index: number) {
     const target = table.turns[index];
     if (!target || index === turn) return;
     navigation.setParams({ turn: String(index) });
-    const spoken = [t.table.pager.spokenPosition(index, count), timeAndPlace(table, target)];
-    device.announce(t.common.list(spoken.filter(Boolean)));
+    device.announce(spokenTurn(table, target, t));
   }
 
   return { turn, goTo };

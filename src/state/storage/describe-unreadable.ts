@@ -5,7 +5,7 @@ import type { Unreadable } from './read';
 export function describeUnreadable(unreadable: readonly Unreadable[], t: Strings): string {
   const tableCount = unreadable.filter((kind) => kind === 'table').length;
   const parts = [...new Set(unreadable)].map((kind) =>
-    kind === 'table' ? t.common.tableCount(tableCount) : t.data.storage[kind],
+    kind === 'table' ? t.common.tableCount(tableCount) : t.storage[kind],
   );
   return t.common.list(parts);
 }

@@ -1,4 +1,4 @@
-export const data = {
+export const settings = {
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   language: 'Language',
@@ -24,23 +24,4 @@ export const data = {
   privacy: 'Privacy',
   privacyStatement:
     'This app collects nothing. It has no account and never goes online. Names and tables leave this phone only when you share them.',
-
-  storage: {
-    notSaved: "Your latest changes aren't saved",
-    notSavedAdvice: 'Keep the app open, free some space on the phone, then retry.',
-    notLoaded: (what: string) => `Couldn't load ${what}`,
-    notLoadedAdvice: 'Nothing has been deleted, and your new work is still saved.',
-    stillFailing: "That didn't work",
-    stillFailingAdvice: 'To be safe, use "Export all data" in Settings. Then try again later.',
-    later: 'Later',
-    everything: 'your saved data',
-    members: 'the member list',
-    settings: 'your settings',
-    bookmarks: 'your place in Now and next',
-  },
-
-  crash: {
-    title: "This screen couldn't be shown",
-    message: 'Your members and tables are still on this phone. To be safe, export a copy of them.',
-  },
 };

@@ -1,6 +1,6 @@
-import type { data as en } from '../en/data';
+import type { settings as en } from '../en/settings';
 
-export const data: typeof en = {
+export const settings: typeof en = {
   theme: 'テーマ',
   themes: { system: '自動', light: 'ライト', dark: 'ダーク' },
   language: '言語',
@@ -26,24 +26,4 @@ export const data: typeof en = {
   privacy: 'プライバシー',
   privacyStatement:
     'このアプリは情報を一切収集しません。アカウント登録も通信もありません。ご自身で共有しない限り、名前や当番表が端末の外に出ることはありません。',
-
-  storage: {
-    notSaved: '変更を保存できていません',
-    notSavedAdvice: 'アプリは終了せず、端末の空き容量を増やしてから再試行してください。',
-    notLoaded: (what) => `${what}を読み込めませんでした`,
-    notLoadedAdvice: 'データは削除されていません。このまま作業しても保存されます。',
-    stillFailing: 'うまくいきませんでした',
-    stillFailingAdvice:
-      '念のため設定の「全データを書き出す」で控えを取り、時間をおいてお試しください。',
-    later: 'あとで',
-    everything: '保存データ',
-    members: 'メンバー一覧',
-    settings: '設定',
-    bookmarks: '当日の進行位置',
-  },
-
-  crash: {
-    title: '画面を表示できませんでした',
-    message: 'データは端末に残っています。\n書き出しておくと安心です。',
-  },
 };
