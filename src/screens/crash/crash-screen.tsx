@@ -5,7 +5,7 @@ import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
 import { WorkProgress } from '../../ui/work-progress';
-import { useExportAll } from '../settings/use-export-all';
+import { useExportAll } from '../files/use-export-all';
 
 /** Takes the place of a screen that threw. The store and the other screens carry on. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from '../navigation/use-leave-sheet';
+import { useLeaveOnce } from '../navigation/use-leave-once';
 
 type Props = {
   /** The buttons above Cancel. */
@@ -15,7 +15,7 @@ type Props = {
 
 export function ImportFrame({ actions, busy, children }: Props) {
   const { common, files } = useStrings();
-  const leave = useLeaveSheet();
+  const leave = useLeaveOnce();
   const cancel = () => leave(() => (router.canGoBack() ? router.back() : router.replace('/')));
 
   return (

@@ -8,11 +8,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
+import { useOpenFile } from '../files/use-open-file';
 import { ImportFrame } from './import-frame';
 import { RefusedFile } from './refused-file';
 import { TableImport } from './table-import';
 import { TransferImport } from './transfer-import';
-import { useOpenFile } from './use-open-file';
 
 export function ImportScreen() {
   const { openedFile } = useStore();

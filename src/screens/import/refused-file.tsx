@@ -5,8 +5,8 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
+import { useOpenFile } from '../files/use-open-file';
 import { ImportFrame } from './import-frame';
-import { useOpenFile } from './use-open-file';
 
 export function RefusedFile({ refusal }: { refusal: Refusal }) {
   const t = useStrings();

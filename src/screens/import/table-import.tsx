@@ -11,7 +11,7 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useOneAtATime } from '../../ui/use-one-at-a-time';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from '../navigation/use-leave-sheet';
+import { useLeaveOnce } from '../navigation/use-leave-once';
 import { FileSummary } from './file-summary';
 import { ImportFrame } from './import-frame';
 import { TwoCopies } from './two-copies';
@@ -19,7 +19,7 @@ import { TwoCopies } from './two-copies';
 export function TableImport({ table }: { table: RotationTable }) {
   const app = useApp();
   const { common, files } = useStrings();
-  const leave = useLeaveSheet();
+  const leave = useLeaveOnce();
   const { run, busy } = useOneAtATime();
   // Both are as the sheet found them: once imported, the table would meet itself.
   const [existing] = useState(() => findTable(app.store, table.id));

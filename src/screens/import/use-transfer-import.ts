@@ -8,7 +8,7 @@ import { useApp } from '../../state/app-context';
 import { mergeTransfer, replaceWithTransfer } from '../../state/import-actions';
 import { useDialogs } from '../../ui/use-dialogs';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from '../navigation/use-leave-sheet';
+import { useLeaveOnce } from '../navigation/use-leave-once';
 
 const METHODS = {
   merge: { question: mergeQuestion, carryOut: mergeTransfer },
@@ -23,7 +23,7 @@ export function useTransferImport(transfer: Transfer) {
   const t = useStrings();
   const words = t.files.transfer;
   const { confirm, tell } = useDialogs();
-  const leave = useLeaveSheet();
+  const leave = useLeaveOnce();
   const [busy, setBusy] = useState(false);
 
   async function importBy(method: Method): Promise<void> {

@@ -6,7 +6,7 @@ import { TextScale } from '../../ui/text-scale';
 import { TYPE } from '../../ui/theme';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { useStrings } from '../../ui/use-strings';
-import { useTappedFiles } from '../import/use-open-file';
+import { useTappedFiles } from '../files/use-open-file';
 import { CloseButton } from './close-button';
 
 const HEADER = {

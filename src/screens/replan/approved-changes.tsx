@@ -4,7 +4,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useStrings } from '../../ui/use-strings';
-import { useLeaveSheet } from '../navigation/use-leave-sheet';
+import { useLeaveOnce } from '../navigation/use-leave-once';
 import { ChangeList } from './change-list';
 import type { Proposal } from './use-proposal';
 import { useShareChanges } from './use-share-changes';
@@ -14,7 +14,7 @@ type Props = { proposal: Proposal; onUndo(): void };
 /** The last step: the changes stay in view, to read out or to send to the families. */
 export function ApprovedChanges({ proposal: { table, attendance, changes }, onUndo }: Props) {
   const { common, day } = useStrings();
-  const leave = useLeaveSheet();
+  const leave = useLeaveOnce();
   const share = useShareChanges({ table, fromTurn: attendance.fromTurn, changes, approved: true });
   const words = day.replan;
   useAnnouncement(words.approved);

@@ -12,8 +12,8 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
 import { WorkProgress } from '../../ui/work-progress';
-import { useOpenFile } from '../import/use-open-file';
-import { useExportAll } from './use-export-all';
+import { useExportAll } from '../files/use-export-all';
+import { useOpenFile } from '../files/use-open-file';
 
 export function SettingsScreen() {
   const { common, settings: words } = useStrings();

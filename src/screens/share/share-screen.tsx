@@ -8,7 +8,7 @@ import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useStrings } from '../../ui/use-strings';
 import { useTableNames } from '../../ui/use-table-names';
-import { useTableSharing } from './use-table-sharing';
+import { useTableSharing } from '../files/use-table-sharing';
 
 export function ShareScreen({ table }: { table: RotationTable }) {
   const words = useStrings().share;

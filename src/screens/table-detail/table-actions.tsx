@@ -5,9 +5,9 @@ import { Row } from '../../ui/layout';
 import { Menu, type MenuItem } from '../../ui/menu';
 import { ToolButton } from '../../ui/tool-button';
 import { useStrings } from '../../ui/use-strings';
+import { useTableSharing } from '../files/use-table-sharing';
 import { SearchProgress } from '../generation/search-progress';
 import { useRegenerate } from '../generation/use-regenerate';
-import { useExportPdf } from '../share/use-export-pdf';
 
 /** `turn` is the one in view: editing and re-planning start there. */
 export function TableActions({ table, turn }: { table: RotationTable; turn: number }) {
@@ -15,7 +15,7 @@ export function TableActions({ table, turn }: { table: RotationTable; turn: numb
   const words = t.table.actions;
   const [menuOpen, setMenuOpen] = useState(false);
   const { regenerate, search } = useRegenerate(table);
-  const exportPdf = useExportPdf(table);
+  const { sharePdf } = useTableSharing(table);
 
   function opens(screen: string, params?: { turn: number }) {
     return () =>
@@ -42,7 +42,7 @@ export function TableActions({ table, turn }: { table: RotationTable; turn: numb
           icon="print"
           label={words.pdf}
           spokenLabel={words.exportPdf}
-          onPress={exportPdf}
+          onPress={() => sharePdf({ findYourName: false })}
         />
         <ToolButton icon="now" label={words.now} spokenLabel={t.day.title} onPress={opens('now')} />
         <ToolButton icon="more" label={t.common.more} onPress={() => setMenuOpen(true)} />

@@ -11,7 +11,7 @@ import { NoMatches } from '../../ui/no-matches';
 import { Screen } from '../../ui/screen';
 import { SPACE } from '../../ui/theme';
 import { useStrings } from '../../ui/use-strings';
-import { useOpenFile } from '../import/use-open-file';
+import { useOpenFile } from '../files/use-open-file';
 import { TableCard } from './table-card';
 import { TableFilters } from './table-filters';
 
