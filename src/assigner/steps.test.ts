@@ -64,7 +64,7 @@ test('a table can be brought back after it was undone and another was made', () 
     const { step, cost } = checkpoint(board);
     const rows = rowsOf(board);
     returnTo(board, null);
-    finish(negotiate(board, true));
+    finish(negotiate(board, 'empty'));
 
     returnTo(board, step);
 
