@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pinSlot } from '../../src/domain/edits';
 import { aMember, aTable } from '../support/builders';
 import { launchApp, savedData } from '../support/launch-app';
@@ -148,6 +148,15 @@ describe('after approval', () => {
     await press('Done');
     await press('Undo');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('a search that was still under way leaves the approved changes in view', async () => {
+    await aoiLeaves();
+    await act(async () => {
+      fireEvent.press(screen.getByLabelText('Increase: Away from turn'));
+      fireEvent.press(screen.getByLabelText('Approve'));
+    });
+    expect(screen.getByText('The table is updated')).toBeOnTheScreen();
   });
 
   test('Done goes back one screen, even with a double tap', async () => {

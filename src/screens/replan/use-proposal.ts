@@ -33,7 +33,8 @@ export function useProposal(table: RotationTable) {
     const { draft, newcomerIds } = toReplanDraft(table, attendance, app.store);
     const request = { fromTurn: attendance.fromTurn, newcomerIds };
     const plan = await search.run((seed) => replanTable(draft, request, seed));
-    if (!plan) return;
+    // The earlier proposal may have been approved while this one was being worked out.
+    if (!plan || stored() !== table) return;
     const changes = changesBetween(table, plan.table);
     setLatest({ ...plan, before: table, attendance, newcomerIds, changes, approved: false });
   }
