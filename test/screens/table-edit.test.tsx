@@ -99,6 +99,13 @@ describe('swapping between turns', () => {
     expect(screen.getByRole('button', { name: /, Turn \d, Drum/ })).toHaveTextContent(/Ben/);
   });
 
+  it('offers to clear a search that finds nobody', async () => {
+    await edit(table, AOIS_SLOT, 'Swap turns');
+    await type('Search by name', 'Zen');
+    await press('Clear filters');
+    expect(screen.getAllByRole('button', { name: /, Turn \d, Drum/ })).toHaveLength(2);
+  });
+
   it('warns for both members', async () => {
     const absences = [
       { memberId: 'Aoi', from: 2, to: 2 },

@@ -9,6 +9,7 @@ import { Divider } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
+import { NoMatches } from '../../ui/no-matches';
 import { ProblemLines } from '../../ui/problem-line';
 import { Text } from '../../ui/text';
 import { SearchField } from '../../ui/text-field';
@@ -48,7 +49,13 @@ export function SwapList({ table, at, intro, onPick }: Props) {
           <SearchField label={t.common.searchByName} query={query} onChange={setQuery} />
         </Column>
       }
-      ListEmptyComponent={<EmptyState title={t.table.swap.nobody} />}
+      ListEmptyComponent={
+        partners.length > 0 ? (
+          <NoMatches onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState title={t.table.swap.nobody} />
+        )
+      }
     />
   );
 }
