@@ -24,6 +24,16 @@ export function turnsAway({ rules, turns }: RotationTable, memberId: string): nu
     .filter((turn) => rules.absences?.some((absence) => covers(absence, memberId, turn)));
 }
 
+/** Leavers who play in the `current` turn, when the re-plan starts right after it. */
+export function leaversStillOn(
+  { turns }: RotationTable,
+  { kind, memberIds, fromTurn }: Attendance,
+  current: number,
+): string[] {
+  if (kind !== 'left' || fromTurn !== current + 1) return [];
+  return memberIds.filter((id) => turns[current]?.slots.some(({ memberId }) => memberId === id));
+}
+
 /** Those who are marked away in `turn`, and then the members who aren't in the table. */
 export function whoCanArrive(
   table: RotationTable,

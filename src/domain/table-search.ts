@@ -50,3 +50,12 @@ function isInRange(day: CalendarDay | null, { from, to }: TableFilter): boolean 
   if (day === null) return from === null && to === null;
   return (from === null || from <= day) && (to === null || day <= to);
 }
+
+/** The tables in which any of `memberIds` takes part. */
+export function tablesWithAnyOf(
+  tables: readonly RotationTable[],
+  memberIds: readonly string[],
+): RotationTable[] {
+  const wanted = new Set(memberIds);
+  return tables.filter(({ rules }) => rules.memberIds.some((id) => wanted.has(id)));
+}

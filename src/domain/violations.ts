@@ -20,3 +20,7 @@ export const violationsOf = remembered((table: RotationTable): readonly Violatio
   }
   return violations;
 });
+
+export function violationsInTurn(table: RotationTable, turn: number): Violation[] {
+  return violationsOf(table).filter((violation) => violation.turn === turn);
+}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Member } from '../../domain/member';
 import type { MemberDetails } from '../../domain/member-details';
+import { tablesWithAnyOf } from '../../domain/table-search';
 import { useApp } from '../../state/app-context';
 import { deleteMember, updateMember } from '../../state/member-actions';
 import { Button } from '../../ui/button';
@@ -79,8 +80,8 @@ function DeleteButton({ member, onDeleted }: { member: Member; onDeleted(): void
   const { confirm } = useDialogs();
 
   async function askAndDelete() {
-    const tables = app.store.tables.filter(
-      ({ source, rules }) => source === 'local' && rules.memberIds.includes(member.id),
+    const tables = tablesWithAnyOf(app.store.tables, [member.id]).filter(
+      ({ source }) => source === 'local',
     );
     const stays = words.staysInTables(tables.length, t.common.removed(member.name));
     const agreed = await confirm({

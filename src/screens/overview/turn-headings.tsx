@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { startTimeOf, timeAndPlace } from '../../domain/line-up';
 import { countEmptySlots, type Turn } from '../../domain/table';
-import { violationsOf } from '../../domain/violations';
+import { violationsInTurn } from '../../domain/violations';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -29,7 +29,7 @@ function TurnHeading({ grid: { table, geometry }, turn }: { grid: Grid; turn: Tu
   const { common } = useStrings();
   const { colors } = useTheme();
   const emptySlots = countEmptySlots([turn]);
-  const violations = violationsOf(table).filter((found) => found.turn === turn.index).length;
+  const violations = violationsInTurn(table, turn.index).length;
   const problems = [
     ...(emptySlots > 0 ? [common.emptySlotCount(emptySlots)] : []),
     ...(violations > 0 ? [common.violationCount(violations)] : []),

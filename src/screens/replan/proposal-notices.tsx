@@ -1,3 +1,4 @@
+import { leaversStillOn } from '../../domain/attendance';
 import { turnsWithNewGaps } from '../../domain/changes';
 import { droppedPinLines } from '../../i18n/dropped-pins';
 import { useStore } from '../../state/app-context';
@@ -20,8 +21,7 @@ export function ProposalNotices({ proposal, onChangeTurn }: Props) {
   const words = t.day.replan;
   const listOf = (ids: readonly string[]) => t.common.list(ids.map(nameOf));
 
-  const isOnNow = (id: string) => table.turns[current]?.slots.some((slot) => slot.memberId === id);
-  const stillOn = kind === 'left' && fromTurn === current + 1 ? memberIds.filter(isOnNow) : [];
+  const stillOn = leaversStillOn(table, attendance, current);
   const notAway = kind === 'arrived' ? memberIds.filter((id) => !newcomerIds.includes(id)) : [];
   const gaps = turnsWithNewGaps(changes);
 

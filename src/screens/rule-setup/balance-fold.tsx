@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { toBalancedTable } from '../../domain/fair-share';
 import { MAX_BALANCED_TABLES } from '../../domain/limits';
 import type { BalancedTable, RotationTable } from '../../domain/table';
-import { NO_FILTER, searchTables } from '../../domain/table-search';
+import { NO_FILTER, searchTables, tablesWithAnyOf } from '../../domain/table-search';
 import { useStore } from '../../state/app-context';
 import { findTable } from '../../state/table-actions';
 import { Button } from '../../ui/button';
@@ -65,10 +65,8 @@ function BalanceSheet({
   const words = setup.balance;
 
   const others = useMemo(() => {
-    const takingPart = new Set(memberIds);
-    return searchTables(tables, NO_FILTER, 'updated').filter(
-      ({ id, rules }) => id !== tableId && rules.memberIds.some((member) => takingPart.has(member)),
-    );
+    const related = tablesWithAnyOf(tables, memberIds).filter(({ id }) => id !== tableId);
+    return searchTables(related, NO_FILTER, 'updated');
   }, [tables, tableId, memberIds]);
 
   function toggle(table: RotationTable) {

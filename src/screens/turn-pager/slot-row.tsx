@@ -4,7 +4,7 @@ import { slotAt } from '../../domain/edits';
 import type { Person } from '../../domain/member';
 import type { RuleName } from '../../domain/rules';
 import type { RotationTable, Slot, SlotAddress } from '../../domain/table';
-import { violationsOf } from '../../domain/violations';
+import { violationsInTurn } from '../../domain/violations';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ProblemLines } from '../../ui/problem-line';
@@ -27,8 +27,8 @@ const NO_RULES: readonly RuleName[] = [];
 export function SlotRow({ table, at, person, onPress }: Props) {
   const slot = slotAt(table, at);
   if (!slot) return null;
-  const broken = violationsOf(table)
-    .filter((violation) => violation.turn === at.turn && violation.slot === at.slot)
+  const broken = violationsInTurn(table, at.turn)
+    .filter((violation) => violation.slot === at.slot)
     .map(({ rule }) => rule);
   return (
     <SlotView

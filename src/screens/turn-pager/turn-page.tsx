@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { awayIds, restingIds, roleGroups, timeAndPlace } from '../../domain/line-up';
 import type { RotationTable, SlotAddress, Turn } from '../../domain/table';
-import { violationsOf } from '../../domain/violations';
+import { violationsInTurn } from '../../domain/violations';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -66,7 +66,7 @@ export function TurnPage({
 function TurnHeading({ table, turn, headingAction }: Props) {
   const { common } = useStrings();
   const when = timeAndPlace(table, turn);
-  const violations = violationsOf(table).filter((violation) => violation.turn === turn.index);
+  const violations = violationsInTurn(table, turn.index);
   const rules = [...new Set(violations.map(({ rule }) => rule))];
 
   return (
