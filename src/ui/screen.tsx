@@ -17,6 +17,7 @@ type Props = FrameProps & {
 export function Screen({ title, headerRight, ...frame }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // Undefined outside the tabs.
   const tabBarHeight = use(BottomTabBarHeightContext);
 
   useLayoutEffect(() => {

@@ -18,6 +18,7 @@ export function useLongWork(): LongWork {
   const [progress, setProgress] = useState<number | null>(null);
 
   const cancel = useCallback(() => running.current?.abort(), []);
+  // `cancel` is the effect's clean-up, which runs when the screen loses the focus.
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   async function run<Result>(steps: Steps<Result>) {

@@ -9,6 +9,7 @@ import { useStrings } from '../../ui/use-strings';
 type Props = {
   entries: readonly Entry[];
   steps: readonly Step[];
+  /** Called just before the members change. */
   onConfirmed(): void;
   onDone(): void;
 };

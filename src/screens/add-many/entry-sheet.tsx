@@ -25,6 +25,7 @@ export function EntrySheet({ step, onChange, onClose }: Props) {
     return question ? describeQuestion(question, t) : undefined;
   }
 
+  /** Done vouches for the name and the roles as they stand, which settles any doubt about them. */
   function accept() {
     const named = entry.name === '' ? entry : answerName(entry, entry.name);
     onChange(entry.roles.length > 0 ? answerRoles(named, entry.roles) : named);

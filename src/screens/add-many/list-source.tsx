@@ -27,7 +27,7 @@ export function ListSource({ text, onChangeText, onRead }: Props) {
   }
 
   async function readText() {
-    // Confirm takes this button's place.
+    // Confirm takes this button's place, and a second tap would land on it.
     await waitOutDoubleTap();
     show(readRosterText(text));
   }

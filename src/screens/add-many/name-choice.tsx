@@ -19,7 +19,7 @@ export function NameChoice({ steps, onChange }: Props) {
   if (!example || asked.length < 2) return null;
 
   async function choose(position: number) {
-    // Other answers take these buttons' place.
+    // Other answers take these buttons' place, and a second tap would land on one.
     await waitOutDoubleTap();
     onChange(answerNameColumn(asked, position));
   }

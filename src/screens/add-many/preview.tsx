@@ -30,11 +30,11 @@ export function Preview({ roster, onStartOver, onDone }: Props) {
   const { confirmDiscard } = useDialogs();
   const { entries, steps, change, freeze, hasAnswers, sheets, toggleSheet } = useDraft(roster);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const [filling, setFilling] = useState(false);
+  const [fillOpen, setFillOpen] = useState(false);
 
   const edited = steps.find(({ entry }) => entry.id === editedId);
   const gaps = steps.filter(hasGap);
-  if (filling && gaps.length === 0) setFilling(false);
+  if (fillOpen && gaps.length === 0) setFillOpen(false);
 
   async function startOver() {
     if (!hasAnswers || (await confirmDiscard())) onStartOver();
@@ -57,7 +57,7 @@ export function Preview({ roster, onStartOver, onDone }: Props) {
             <Summary steps={steps} />
             <SheetChoice roster={roster} chosen={sheets} onToggle={toggleSheet} />
             <NameChoice steps={steps} onChange={change} />
-            <BulkAnswers gaps={gaps} onChange={change} onFill={() => setFilling(true)} />
+            <BulkAnswers gaps={gaps} onChange={change} onFill={() => setFillOpen(true)} />
           </Column>
         }
         ListFooterComponent={<Button kind="quiet" label={t.roster.startOver} onPress={startOver} />}
@@ -69,7 +69,7 @@ export function Preview({ roster, onStartOver, onDone }: Props) {
           onClose={() => setEditedId(null)}
         />
       )}
-      {filling && <FillSheet gaps={gaps} onChange={change} onClose={() => setFilling(false)} />}
+      {fillOpen && <FillSheet gaps={gaps} onChange={change} onClose={() => setFillOpen(false)} />}
     </Screen>
   );
 }
@@ -79,6 +79,8 @@ function Summary({ steps }: { steps: readonly Step[] }) {
   const counts = STEP_KINDS.map((kind) => ({ kind, count: countSteps(steps, kind) })).filter(
     ({ count }) => count > 0,
   );
+  const has = (kind: Step['kind']) => countSteps(steps, kind) > 0;
+  const isUpToDate = has('unchanged') && !has('ask') && !has('update') && !has('add');
   useAnnouncement(
     common.list(counts.map(({ kind, count }) => roster.tally(roster.steps[kind], count))),
   );
@@ -90,7 +92,7 @@ function Summary({ steps }: { steps: readonly Step[] }) {
           <StepBadge key={kind} kind={kind} count={count} />
         ))}
       </Row>
-      {counts[0]?.kind === 'unchanged' && <Notice tone="success" title={roster.nothingToChange} />}
+      {isUpToDate && <Notice tone="success" title={roster.nothingToChange} />}
     </>
   );
 }

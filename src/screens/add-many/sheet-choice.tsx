@@ -6,7 +6,7 @@ import { useStrings } from '../../ui/use-strings';
 
 type Props = { roster: Roster; chosen: ReadonlySet<string>; onToggle(sheet: string): void };
 
-/** Several sheets may be parts of one list, or last year's and this year's. Only she knows. */
+/** Several sheets may be parts of one list, or last year's and this year's, so it asks. */
 export function SheetChoice({ roster, chosen, onToggle }: Props) {
   const t = useStrings();
   if (roster.length === 1) return null;

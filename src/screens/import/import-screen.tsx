@@ -26,6 +26,7 @@ export function ImportScreen() {
   return <TransferImport key={id} transfer={result.file} />;
 }
 
+/** Lets go of the file however the sheet is left. */
 function useCloseWhenLeft(): void {
   const app = useApp();
   const navigation = useNavigation();
@@ -38,7 +39,8 @@ function useCloseWhenLeft(): void {
     });
   }, [navigation, app]);
 
-  // A form beneath can hold up the way out, to ask about its changes. The sheet goes all the same.
+  // An import leaves by closing the screens beneath too, and a form among them can stop that to ask
+  // about its changes. The sheet is then still in front, and has to close itself.
   useEffect(() => {
     if (isLeaving && navigation.isFocused()) navigation.goBack();
   }, [navigation, isLeaving]);

@@ -21,7 +21,7 @@ export function TableImport({ table }: { table: RotationTable }) {
   const { common, files } = useStrings();
   const leave = useLeaveOnce();
   const { run, busy } = useOneAtATime();
-  // Both are as the sheet found them: once imported, the table would meet itself.
+  // Read once, or the sheet would call the table a duplicate of itself while it is being saved.
   const [existing] = useState(() => findTable(app.store, table.id));
   const [isFull] = useState(() => !hasRoomForTable(app.store));
 

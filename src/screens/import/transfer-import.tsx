@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { exceededLimit, isNewer, merge } from '../../domain/merge';
+import { exceededLimit, merge } from '../../domain/merge';
 import { LIMITS, type Transfer } from '../../formats/files/app-file';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
@@ -67,8 +67,8 @@ export function TransferImport({ transfer }: { transfer: Transfer }) {
 /** The time of the last change tells this year's backup from last year's. */
 function TransferSummary({ transfer }: { transfer: Transfer }) {
   const t = useStrings();
-  const [latest] = [...transfer.members, ...transfer.tables].sort((a, b) =>
-    isNewer(a, b) ? -1 : 1,
+  const [latest] = [...transfer.members, ...transfer.tables].sort(
+    (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   );
   return (
     <FileSummary

@@ -14,6 +14,7 @@ export type MemberFormApi = ReturnType<typeof useMemberForm>['form'];
 export function useMemberForm(initial: Partial<Member>) {
   const navigation = useNavigation();
   const schema = memberFormSchema(useStore().members, initial.id);
+  // Each button hands its own `save` to the form, as the `meta` of that submission.
   const noSave: { save?: Save } = {};
   const form = useForm({
     defaultValues: toFormValues(initial),

@@ -25,6 +25,7 @@ export function NowAndNextScreen({ table }: { table: RotationTable }) {
   const [finished, setFinished] = useState(false);
   const [choosing, setChoosing] = useState(false);
   const followed = names.people.find(({ id }) => id === memberId);
+  const isLastTurn = turn === table.turns.length - 1;
   const words = t.day;
 
   useFocusEffect(useCallback(() => app.device.keepAwake(), [app]));
@@ -40,9 +41,8 @@ export function NowAndNextScreen({ table }: { table: RotationTable }) {
 
   function wayForward() {
     if (finished) return { label: t.common.close, onForward: () => goToTurn(table.id, turn) };
-    if (turn < table.turns.length - 1)
-      return { label: words.next, onForward: () => show(turn + 1) };
-    return { label: words.finish, onForward: () => setFinished(true) };
+    if (isLastTurn) return { label: words.finish, onForward: () => setFinished(true) };
+    return { label: words.next, onForward: () => show(turn + 1) };
   }
 
   const choose = () => setChoosing(true);

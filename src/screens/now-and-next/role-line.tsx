@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
   above: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.s },
   players: { overflow: 'hidden' },
   fills: { flex: 1 },
-  // Rules part the names, so that one on two lines isn't read as two. The outer ones are tucked away.
+  // Each name has a border above and to its left, so that one on two lines isn't read as two.
+  // The negative margins hide the outermost borders.
   tags: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -36,8 +36,9 @@ export function AwayFold({ people, periods, onChange, ...day }: Props) {
   }
 
   function keep(period: AwayPeriod) {
-    const replaced = periods.map((other) => (other === edited ? period : other));
-    onChange(replaced.includes(period) ? replaced : [...periods, period]);
+    const isNew = periods.every((other) => other !== edited);
+    if (isNew) onChange([...periods, period]);
+    else onChange(periods.map((other) => (other === edited ? period : other)));
     setEdited(null);
   }
 

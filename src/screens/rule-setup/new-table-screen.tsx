@@ -44,6 +44,7 @@ function NewTableForm() {
 
     const params = { id: addTable(app, plan.table).id };
     allowLeaving();
+    // Table detail takes the form's place, so that leaving Table edit leads there.
     router.replace({ pathname: '/tables/[id]', params });
     router.push({ pathname: '/tables/[id]/edit', params });
   }

@@ -5,7 +5,6 @@ import type { StandOutReason } from '../../assigner/advice/stand-outs';
 import type { Person } from '../../domain/member';
 import { ROLES } from '../../domain/roles';
 import { standsOut, type MemberStatistics } from '../../domain/statistics';
-import type { Strings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -15,6 +14,7 @@ import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
 import { useTheme } from '../../ui/use-theme';
 import { Columns } from './columns';
+import { countsInWords, notesOn, signed } from './row-words';
 
 type Props = {
   tableId: string;
@@ -110,46 +110,8 @@ function Bar({ counts, most }: Pick<Props, 'counts' | 'most'>) {
   );
 }
 
-/** One decimal, with a sign unless it rounds to nothing. */
-function signed(deviation: number): string {
-  const size = Math.abs(deviation).toFixed(1);
-  if (size === '0.0') return size;
-  return deviation > 0 ? `+${size}` : `−${size}`;
-}
-
-/** For screen readers, and for text too large for columns. */
-function countsInWords(counts: MemberStatistics, { common, statistics: words }: Strings): string[] {
-  return [
-    `${words.total} ${counts.total}`,
-    ...ROLES.map((role) => `${common.roles[role]} ${counts.byRole[role]}`),
-    `${words.rests} ${counts.rests}`,
-    `${words.deviation} ${signed(counts.deviation)}`,
-  ];
-}
-
-function notesOn(
-  counts: MemberStatistics,
-  reason: StandOutReason | undefined,
-  t: Strings,
-): string[] {
-  const notes = [];
-  if (standsOut(counts))
-    notes.push(t.statistics[counts.deviation > 0 ? 'aboveShare' : 'belowShare']);
-  if (counts.away > 0) notes.push(t.statistics.awayFor(counts.away));
-  if (counts.playedElsewhere > 0) notes.push(t.statistics.playedElsewhere(counts.playedElsewhere));
-  if (reason) notes.push(reasonText(reason, t));
-  return notes;
-}
-
-function reasonText(reason: StandOutReason, { common, statistics: { reasons } }: Strings): string {
-  if (!('roles' in reason)) return reasons[reason.kind];
-  const roles = reason.roles.map((role) => common.roles[role]);
-  return reasons[reason.kind](roles, reason.players, reason.slots);
-}
-
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-
   bar: { flexDirection: 'row', gap: SPACE.xxs, height: SPACE.s },
   part: { borderRadius: RADIUS.tag },
 });

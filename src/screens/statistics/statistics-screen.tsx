@@ -19,7 +19,7 @@ import { ColumnHeadings } from './columns';
 import { Figures } from './figures';
 import { MemberRow } from './member-row';
 
-/** The column headings are the list's first row, so that they stick under the header. */
+/** The column headings are a row of the list, so that they can stick. The summary counts as row 0. */
 const HEADINGS = 'headings';
 
 export function StatisticsScreen({ table }: { table: RotationTable }) {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { addSlot, hasRoomForSlot, newSlotPosition } from '../../domain/edits';
 import type { Role } from '../../domain/roles';
@@ -10,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useLargeText } from '../../ui/use-large-text';
 import { useStrings } from '../../ui/use-strings';
+import { goToTurn } from '../navigation/go-to-turn';
 import { HistoryButtons } from '../turn-pager/history-buttons';
 import { PagerControls } from '../turn-pager/pager-controls';
 import { TableProblems } from '../turn-pager/table-problems';
@@ -92,16 +92,17 @@ function PlaceButton({ turn, onPress }: { turn: Turn; onPress(): void }) {
 
 function Footer({ table, paging }: { table: RotationTable; paging: Paging }) {
   const { common } = useStrings();
-  // Straight after Generate there is no detail screen to go back to, and this opens one instead.
-  const showTable = () =>
-    router.dismissTo({ pathname: '/tables/[id]', params: { id: table.id, turn: paging.turn } });
-
   return (
     <>
       <PagerControls count={table.turns.length} paging={paging} />
       <Row>
         <HistoryButtons table={table} paging={paging} />
-        <Button fills kind="main" label={common.done} onPress={showTable} />
+        <Button
+          fills
+          kind="main"
+          label={common.done}
+          onPress={() => goToTurn(table.id, paging.turn)}
+        />
       </Row>
     </>
   );

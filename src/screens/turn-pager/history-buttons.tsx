@@ -12,28 +12,25 @@ export function HistoryButtons({ table, paging }: { table: RotationTable; paging
   const app = useApp();
   const t = useStrings();
   const { past, future } = historyOf(useStore(), table.id);
-  const steps = [
-    { name: 'undo', act: undo, target: past[past.length - 1], done: t.table.undone },
-    { name: 'redo', act: redo, target: future[0], done: t.table.redone },
-  ] as const;
+  const previous = past[past.length - 1];
+  const next = future[0];
 
-  function take({ act, target, done }: (typeof steps)[number]) {
-    act(app, table.id);
-    if (target) paging.goTo(turnShowingChange(table, target, paging.turn));
-    app.device.announce(done);
+  function undoAndShow() {
+    undo(app, table.id);
+    if (previous) paging.goTo(turnShowingChange(table, previous, paging.turn));
+    app.device.announce(t.table.undone);
+  }
+
+  function redoAndShow() {
+    redo(app, table.id);
+    if (next) paging.goTo(turnShowingChange(table, next, paging.turn));
+    app.device.announce(t.table.redone);
   }
 
   return (
     <Row gap="xxs">
-      {steps.map((step) => (
-        <IconButton
-          key={step.name}
-          icon={step.name}
-          label={t.common[step.name]}
-          disabled={!step.target}
-          onPress={() => take(step)}
-        />
-      ))}
+      <IconButton icon="undo" label={t.common.undo} disabled={!previous} onPress={undoAndShow} />
+      <IconButton icon="redo" label={t.common.redo} disabled={!next} onPress={redoAndShow} />
     </Row>
   );
 }

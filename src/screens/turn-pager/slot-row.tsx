@@ -22,6 +22,7 @@ type Props = {
   onPress?(at: SlotAddress): void;
 };
 
+/** A new empty list each time would redraw every `SlotView`. */
 const NO_RULES: readonly RuleName[] = [];
 
 export function SlotRow({ table, at, person, onPress }: Props) {
@@ -43,8 +44,8 @@ export function SlotRow({ table, at, person, onPress }: Props) {
   );
 }
 
-/** None of these changes when a page is turned or another slot is edited. */
-type ViewProps = Pick<Props, 'person' | 'onPress'> & {
+/** No table here: these stay the same when a page is turned or another slot is edited. */
+type SlotViewProps = Pick<Props, 'person' | 'onPress'> & {
   slot: Slot;
   turn: number;
   position: number;
@@ -52,7 +53,7 @@ type ViewProps = Pick<Props, 'person' | 'onPress'> & {
   broken: readonly RuleName[];
 };
 
-const SlotView = memo(function SlotView(props: ViewProps) {
+const SlotView = memo(function SlotView(props: SlotViewProps) {
   const { slot, turn, position, turnCount, broken, person, onPress } = props;
   const { common, table: words } = useStrings();
   const { colors } = useTheme();

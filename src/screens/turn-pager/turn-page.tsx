@@ -63,7 +63,11 @@ export function TurnPage({
   );
 }
 
-function TurnHeading({ table, turn, headingAction }: Props) {
+function TurnHeading({
+  table,
+  turn,
+  headingAction,
+}: Pick<Props, 'table' | 'turn' | 'headingAction'>) {
   const { common } = useStrings();
   const when = timeAndPlace(table, turn);
   const violations = violationsInTurn(table, turn.index);

@@ -8,7 +8,7 @@ import { CONTENT_COLUMN, SPACE, TEXT_SCALE } from '../../ui/theme';
 import { usePageGesture } from './use-page-gesture';
 import type { Paging } from './use-paging';
 
-/** The page in view, and one on either side. */
+/** The carousel counts the page in view, so this draws one more on either side. */
 const PAGES_EACH_WAY = 2;
 const SNAP = { type: 'timing', duration: 220 } as const;
 
@@ -27,7 +27,9 @@ export function TurnPager({ turns, paging: { turn, goTo }, header, renderPage }:
   const pages = useMemo(() => [...turns], [turns]);
 
   // Without an animation, the page keeps up with a dragged slider and with quick taps.
-  useEffect(() => carousel.current?.scrollTo({ index: turn, animated: false }), [turn]);
+  useEffect(() => {
+    carousel.current?.scrollTo({ index: turn, animated: false });
+  }, [turn]);
 
   return (
     <>
