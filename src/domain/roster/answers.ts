@@ -69,7 +69,7 @@ export function answerSchool(step: Step, school: School): Entry {
 }
 
 /** The grades that a row's unclear grade could mean. */
-export function gradeOptions(step: Step): readonly Grade[] {
+function gradeOptions(step: Step): readonly Grade[] {
   return asks(step, 'unclearGrade') ? (step.entry.doubts.grade?.options ?? []) : [];
 }
 

@@ -102,6 +102,34 @@ describe('columns', () => {
   });
 });
 
+describe('past the known columns', () => {
+  const TWO_PEOPLE = '山田 太郎,5年,鉦,髙橋 花,6年,太鼓';
+
+  test('a second person keeps their own role', () => {
+    expect(read(HEADINGS, TWO_PEOPLE)).toEqual(['山田 太郎/E5/bell', '髙橋 花/E6/drum']);
+  });
+
+  test("a second role is asked about where the second name may be a guardian's", () => {
+    expect(read(TWO_PEOPLE)).toEqual(['1? whichName unclearRoles']);
+  });
+
+  test('a second person with no role is asked about', () => {
+    expect(read(HEADINGS, '山田 太郎,小3,鉦,髙橋 花,中1')).toEqual([TARO, '2? noRoles']);
+  });
+
+  test('a second person may start in the column for notes', () => {
+    expect(read(`${HEADINGS},備考`, '山田 太郎,小3,鉦,髙橋 花,中1,太鼓')).toEqual([TARO, HANA]);
+  });
+
+  test.each(['次郎', '笛'])('a role that follows %s is asked about', (word) => {
+    expect(read(HEADINGS, `山田 太郎,小3,鉦,${word},太鼓`)).toEqual(['2? unclearRoles']);
+  });
+
+  test('a note is nobody', () => {
+    expect(read(HEADINGS, '山田 太郎,小3,鉦,午後から')).toEqual([TARO]);
+  });
+});
+
 describe('without headings', () => {
   test.each([
     '1\t小3\t山田 太郎\t090-1111-2222\t鉦',

@@ -18,7 +18,7 @@ import { readWorkbook } from './rows/workbook';
 // This file runs the first, and `readEntries` the rest. Each asks words/ what a text means.
 
 /** The rows of a text, or of one sheet of a workbook. */
-export type RosterList = Readonly<{ sheet: string; entries: readonly Entry[] }>;
+type RosterList = Readonly<{ sheet: string; entries: readonly Entry[] }>;
 
 /** The likeliest list comes first. Only a workbook can have more than one. */
 export type Roster = readonly [RosterList, ...RosterList[]];

@@ -11,6 +11,9 @@ import { mostly, unclaimed, type Sampled } from './sampled';
 const SAMPLE_ROWS = 40;
 /** An age, or years of experience. */
 const COUNT_OF_YEARS = /^[\d０-９]+[年歳才]$/;
+const HEADS_SCHOOLS = /校|school/i;
+/** 宮中, but not 第一中. */
+const MAY_BE_A_PLACE = /^[^第]+[中高]$/;
 
 /**
  * Tells from their cells what the columns with no known heading hold. None if it's no table.
@@ -27,6 +30,7 @@ export function guessFields(columns: readonly Column[], rows: readonly Row[]): C
   guessName(sampled);
   guessReading(sampled);
   guessSchool(sampled);
+  doubtShortSchools(sampled);
   const headed = columns.some(({ heading }) => heading !== '');
   if (!headed && !linesUp(sampled)) return [];
   doubtRivalNames(sampled);
@@ -51,6 +55,17 @@ function guessSchool(columns: readonly Sampled[]): void {
       column.cells.some(isSchool) && mostly(column, (cell) => gradesInColumn(cell).length > 0),
   );
   if (school) school.field = 'school';
+}
+
+/** Under 所属, 宮中 may be a household or a quarter, unless the column has a sure school too. */
+function doubtShortSchools(columns: readonly Sampled[]): void {
+  for (const column of columns) {
+    if (column.field !== 'school' || HEADS_SCHOOLS.test(column.heading)) continue;
+    const schools = column.cells.filter(isSchool);
+    if (schools.length > 0 && schools.every((cell) => MAY_BE_A_PLACE.test(cell))) {
+      column.field = 'lookalike';
+    }
+  }
 }
 
 function isSchool(cell: string): boolean {

@@ -2,6 +2,7 @@ import { ROLES } from '../../../domain/roles';
 import { columnOf, type Row } from '../rows/rows';
 import { isMarkField, isNameField, readHeading, type Field } from '../words/headings';
 import { readMark } from '../words/marks';
+import { drumOfSize } from '../words/role-words';
 import { guessFields } from './guess-fields';
 import type { Section } from './sections';
 
@@ -25,6 +26,7 @@ export function layoutsOf({ headings, rows }: Section): Layout[] {
     .map(withOwnReading)
     .map(preferExact)
     .map(withoutLoneRole)
+    .map(withDrumSizes)
     .map((list) => guessFields(list, rows))
     .filter((list) => list.length > 0)
     .map((list) => ({ columns: list, xMeans: meaningOfX(list, rows) }));
@@ -85,6 +87,20 @@ function withoutLoneRole(columns: readonly Column[]): Column[] {
     columns,
     (column) => roles.size === 1 && isMarkField(column.field) && !isExact(column),
   );
+}
+
+/** In 鉦, 小, 大 the last two are the drums, since no other column is theirs. */
+function withDrumSizes(columns: readonly Column[]): readonly Column[] {
+  const named = columns.map(({ field }) => field).filter(isMarkField);
+  const sized = columns.flatMap(({ heading }) => drumOfSize(heading) ?? []);
+  const hasMediumSize = columns.some(({ heading }) => heading === '中');
+  if (named.length === 0 || hasMediumSize || sized.some((role) => named.includes(role))) {
+    return columns;
+  }
+  return columns.map((column) => ({
+    ...column,
+    field: drumOfSize(column.heading) ?? column.field,
+  }));
 }
 
 function isExact({ heading }: Column): boolean {

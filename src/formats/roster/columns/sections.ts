@@ -1,6 +1,7 @@
 import type { Row } from '../rows/rows';
 import { isPlainlyGrade, isYearAlone } from '../words/grade-words';
 import { isNameField, isReadingField, readHeading } from '../words/headings';
+import { drumOfSize } from '../words/role-words';
 
 /** The rows from one heading row to the next. Those above the first have no headings. */
 export type Section = { headingRows: Row[]; headings: readonly string[]; rows: Row[] };
@@ -43,7 +44,7 @@ function soundsLikeHeadings(cells: readonly string[]): boolean {
 function isSecondHeadingRow({ cells }: Row, { headingRows, headings, rows }: Section): boolean {
   if (headingRows.length !== 1 || rows.length > 0 || holdsGrade(cells)) return false;
   const underName = cells[headings.findIndex(headsNames)] ?? '';
-  const known = cells.filter((cell) => readHeading(cell) || /^[大小]$/.test(cell));
+  const known = cells.filter((cell) => readHeading(cell) || drumOfSize(cell));
   return known.length >= 2 && (underName === '' || headsNames(underName));
 }
 

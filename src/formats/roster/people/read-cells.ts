@@ -12,15 +12,15 @@ import { readRoleCells } from './role-cells';
 const EXAMPLE = /^[(（]?(記入)?例[)）:：]?$/;
 
 /** The person in a table's row. Null for a total, a remark, or a numbered row left empty. */
-export function readCells(row: readonly string[], { columns, xMeans }: Layout): Details | null {
-  const cells = columns.map((column) => ({ ...column, text: row[column.index] ?? '' }));
+export function readCells(cells: readonly Cell[], layout: Layout): Details | null {
   const { name, reading, gradeText } = readName(cells);
   const { grade, doubt } = readGrade(gradeText, cells);
-  const { roles, unclear } = readRoleCells(cells, xMeans);
+  const { roles, unclear } = readRoleCells(cells, layout);
 
   const [firstText = ''] = filled(cells.map(({ text }) => text));
   if (firstText !== name && EXAMPLE.test(firstText)) return null;
-  // Only in a row of totals do numbers pass for a grade and a role. 田中 令和 is no title.
+  // A row with a grade or role is a member's, even if the name could be a title, as 田中 令和 could.
+  // The exception is a row of totals, whose numbers pass for a year and for marks.
   const isNobody = grade || roles.length > 0 ? isFooter : isRemark;
   if (!isPlainlyGrade(gradeText) && isNobody(name || firstText)) return null;
 
@@ -30,7 +30,7 @@ export function readCells(row: readonly string[], { columns, xMeans }: Layout): 
   if (!saysSomething && !names.some((naming) => couldBeName(naming.name))) return null;
 
   const inactive = readMark(textOf(cells, 'inactive')) === 'yes';
-  const doubts = { ...aboutName, grade: doubt, roles: unclear || undefined };
+  const doubts = { ...aboutName, grade: doubt, roles: unclear };
   return { name, reading, grade, roles, inactive, doubts };
 }
 
@@ -45,11 +45,8 @@ function readGrade(gradeText: string, cells: readonly Cell[]) {
 
   const possible = [...new Set(texts.flatMap(gradesInColumn))];
   // A fifth year beside a junior high school can't be taken for E5.
-  if (
-    isYearAlone(gradeText) &&
-    atSchool.length > 0 &&
-    !possible.some((grade) => atSchool.includes(grade))
-  ) {
+  const schoolLacksIt = atSchool.length > 0 && !possible.some((grade) => atSchool.includes(grade));
+  if (isYearAlone(gradeText) && schoolLacksIt) {
     return gradeDetails(`${school} ${gradeText}`, [...possible, ...atSchool]);
   }
   return gradeDetails(texts.join(' / '), possible, atSchool);

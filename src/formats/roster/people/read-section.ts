@@ -3,6 +3,8 @@ import type { Layout } from '../columns/layouts';
 import type { Section } from '../columns/sections';
 import { filled, type Row } from '../rows/rows';
 import { splitLine } from '../words/line-parts';
+import { cellsOf } from './cells';
+import { cellsOfFurtherPeople } from './further-people';
 import { readCells } from './read-cells';
 import { readGroup, type Group } from './read-group';
 import { readLine } from './read-line';
@@ -27,14 +29,14 @@ export function readSection(section: Section, layouts: readonly Layout[]): RowCo
 }
 
 function readTypedRow(row: Row): RowContent {
-  const line = filled(row.cells).join('、');
+  const line = asLine(row.cells);
   const group = readGroup(line);
   return group ? { row, people: [], group } : { row, people: readLine(line) };
 }
 
 /** Even in a table, a row may have been typed as one line. */
 function readTableRow(row: Row, layouts: readonly Layout[]): RowContent {
-  const people = layouts.flatMap((layout) => readCells(row.cells, layout) ?? []);
+  const people = layouts.flatMap((layout) => peopleInColumns(row, layout));
   const mayBeTyped =
     filled(row.cells).length === 1 ? !isInOwnColumn(row, layouts) : people.some(hasGradeInName);
   if (!mayBeTyped) return { row, people };
@@ -43,6 +45,18 @@ function readTableRow(row: Row, layouts: readonly Layout[]): RowContent {
   return typed.group || typed.people.some(isDescribed)
     ? { ...typed, inTable: true }
     : { row, people };
+}
+
+function peopleInColumns(row: Row, layout: Layout): Details[] {
+  const cells = cellsOf(row, layout);
+  const further = cellsOfFurtherPeople(cells);
+  const first = readCells(cells.slice(0, cells.length - further.length), layout);
+  const others = further.length > 0 ? readLine(asLine(further.map(({ text }) => text))) : [];
+  return first ? [first, ...others] : others;
+}
+
+function asLine(cells: readonly string[]): string {
+  return filled(cells).join('、');
 }
 
 /** A grade alone in the grade column is somebody whose name is missing. In the first, it's a group. */

@@ -23,6 +23,8 @@ const YEAR =
 const COUNTED_THROUGH = /grade|年/;
 /** 新中1 is said both before April and after it. */
 const OF_ANOTHER_YEAR = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
+/** Common names that look like a school's short name. */
+const NO_SCHOOL = /^([田山野畑畠浜竹谷村]中|[日大]高)/;
 const PIECE = /[^()・/、,]+/g;
 const AGE = /^(\d\d?)[歳才代]$/;
 
@@ -68,7 +70,7 @@ export function isYearAlone(text: string): boolean {
 /** Like `possibleGrades`, for a column that holds no names. There 桜中2年 is short for 桜中学校2年. */
 export function gradesInColumn(text: string): readonly Grade[] {
   const asWritten = possibleGrades(text);
-  if (asWritten.length > 0 || OF_ANOTHER_YEAR.test(text)) return asWritten;
+  if (asWritten.length > 0 || OF_ANOTHER_YEAR.test(text) || NO_SCHOOL.test(text)) return asWritten;
   return possibleGrades(
     text.replace(/([小中])学?(?=[\s\d０-９]|$)/, '$1学校').replace(/高(?=[\s\d０-９]|$)/, '高校'),
   );

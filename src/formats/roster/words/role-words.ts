@@ -11,6 +11,11 @@ const SPELLINGS: Record<Role, RegExp> = {
     /(大|おお|長胴)(太鼓|[ただ]いこ)|太鼓(\(大\)|大$)|大胴|おおどう?|(large|big|bass)[-_]?(drums?|taiko)|(oo?|ō)-?[td]aiko/g,
 };
 
+const DRUM_SIZES = new Map<string, Role>([
+  ['小', 'drum'],
+  ['大', 'largeDrum'],
+]);
+
 /** 大太鼓 contains 太鼓, so the scarcer role's words are taken out first. */
 const SCARCEST_FIRST = [...ROLES].reverse();
 
@@ -41,4 +46,9 @@ export const readRoles = cached((text: string): RolesRead => {
 export function isPlainlyRoles(text: string): boolean {
   const { roles, understood } = readRoles(text);
   return understood && roles.length > 0;
+}
+
+/** The drum that a bare 小 or 大 may stand for. It may as well be a coat's size, or a school. */
+export function drumOfSize(text: string): Role | undefined {
+  return DRUM_SIZES.get(text);
 }
