@@ -14,6 +14,14 @@ describe('a new table', () => {
     expect(blankTable({ members: [], tables }).rules.minRest).toBe(2);
   });
 
+  test('tells the newest table by the moment, whatever offset a file gave its time', () => {
+    const tables = [
+      aTable(lineUps, { rules: { minRest: 2 }, createdAt: '2026-06-01T01:00:00Z' }),
+      aTable(lineUps, { rules: { minRest: 3 }, createdAt: '2026-06-01T09:00:00+09:00' }),
+    ];
+    expect(blankTable({ members: [], tables }).rules.minRest).toBe(2);
+  });
+
   test('has every active member', () => {
     const members = [aoi, aMember('Ben', { inactive: true }), aMember('Chie')];
     const { rules } = blankTable({ members, tables: [aTable(lineUps)] });

@@ -59,11 +59,10 @@ export function withCurrentPairs(table: RotationTable, group: Group): RotationTa
 }
 
 function newestLocalTable(tables: readonly RotationTable[]): RotationTable | undefined {
-  let newest: RotationTable | undefined;
-  for (const table of tables) {
-    if (table.source === 'local' && table.createdAt >= (newest?.createdAt ?? '')) newest = table;
-  }
-  return newest;
+  const oldestFirst = tables
+    .filter(({ source }) => source === 'local')
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  return oldestFirst.pop();
 }
 
 /** Everyone who may take part. An imported table's people were never in this phone's list. */
