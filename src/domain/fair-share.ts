@@ -4,11 +4,16 @@ import type { BalancedTable, RotationTable, Tally } from './table';
 /** How much each of the table's people played, and how long they were there. */
 export function talliesOf(table: RotationTable): Tally[] {
   const players = toPlayers(table.memberSnapshot, table.rules, table.turns);
-  return [...players.values()].map(({ id, roleIn, awayIn }) => ({
-    memberId: id,
-    played: roleIn.filter((role) => role !== null).length,
-    present: awayIn.filter((away) => !away).length,
+  return [...players.values()].map((player) => ({
+    memberId: player.id,
+    played: player.roleIn.filter((role) => role !== null).length,
+    present: turnsPresent(player),
   }));
+}
+
+/** Only absences count here: a turn played while away, by override, earns no further share. */
+export function turnsPresent({ awayIn }: Player): number {
+  return awayIn.length - awayIn.filter(Boolean).length;
 }
 
 export function toBalancedTable(table: RotationTable): BalancedTable {

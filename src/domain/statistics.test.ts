@@ -41,6 +41,15 @@ test('combined counts add the other tables', () => {
   expect(statisticsOf(dayTwo, [dayOne]).members.map(({ total }) => total)).toEqual([3, 3]);
 });
 
+test('combined shares are the same from either table, even if someone plays while away', () => {
+  const absences = [{ memberId: 'Aoi', from: 0, to: 0 }];
+  const dayOne = aTable(bells('Aoi', 'Ben'), { rules: { absences } });
+  const dayTwo = aTable(bells('Aoi', 'Ben'));
+  expect(deviations(statisticsOf(dayOne, [toBalancedTable(dayTwo)]))).toEqual(
+    deviations(statisticsOf(dayTwo, [toBalancedTable(dayOne)])),
+  );
+});
+
 test('exactly one turn from the mean does not stand out', () => {
   const { members } = statisticsOf(aTable(bells('Aoi', 'Aoi', 'Aoi', 'Ben')));
   expect(members.map(standsOut)).toEqual([false, false]);

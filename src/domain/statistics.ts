@@ -1,4 +1,4 @@
-import { fairShare, talliesElsewhere } from './fair-share';
+import { fairShare, talliesElsewhere, turnsPresent } from './fair-share';
 import { toPlayers, type Player } from './players';
 import { perRole, ROLES, type Role } from './roles';
 import { sumOf } from './sum';
@@ -42,7 +42,7 @@ export function statisticsOf(
     const { played = 0, present = 0 } = elsewhere.get(player.id) ?? {};
     return {
       counts: { player, ...here, playedElsewhere: played, total: here.played + played },
-      present: here.played + here.rests + present,
+      present: turnsPresent(player) + present,
     };
   });
 
