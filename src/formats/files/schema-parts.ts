@@ -5,10 +5,15 @@ export type EveryField<T> = Record<keyof T, z.ZodMiniType>;
 
 export const id = z.string().check(z.minLength(1));
 
-export const timestamp = z.union(
-  [z.iso.datetime({ offset: true, local: true }), z.iso.date()],
-  'Not an ISO 8601 time',
+export const timestamp = z.pipe(
+  z.string().check(z.overwrite(inFullForm)),
+  z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()], 'Not an ISO 8601 time'),
 );
+
+/** ISO 8601 also allows 09:00+0900. This makes it 09:00:00+09:00, which every engine parses. */
+function inFullForm(time: string): string {
+  return time.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
 
 export function hasNoRepeats(ids: readonly string[]): boolean {
   return new Set(ids).size === ids.length;

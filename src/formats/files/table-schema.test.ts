@@ -24,6 +24,7 @@ test.each([
   ['a blank title', { ...table, title: ' ' }],
   ['an impossible day', { ...table, eventDate: '2026-02-30' }],
   ['a time that is not one', { ...table, updatedAt: 'yesterday' }],
+  ['an offset of 25 hours', { ...table, updatedAt: '2026-07-18T09:00+2500' }],
   ['a start at 25:00', { ...table, timing: { start: '25:00', minutesPerTurn: 10 } }],
   ['an id that a route would misread', { ...table, id: '50%/a' }],
   ["the id of the new table's route", { ...table, id: 'new' }],
@@ -44,6 +45,15 @@ test.each([
   ['33 slots in a turn', aTable([{ drum: ['Aoi'] }, { drum: new Array(33).fill(null) }])],
 ])('a table with %s is refused', (_what, unsound) => {
   expect(tableSchema.safeParse(unsound).success).toBe(false);
+});
+
+test.each([
+  ['2026-07-18T09:00:00.000+0900', '2026-07-18T09:00:00.000+09:00'],
+  ['2026-07-18T09:00-0330', '2026-07-18T09:00:00-03:30'],
+  ['2026-07-18T09:00+09:00', '2026-07-18T09:00:00+09:00'],
+  ['2026-07-18T09:00Z', '2026-07-18T09:00:00Z'],
+])('the time %s is read as %s', (updatedAt, inFull) => {
+  expect(tableSchema.parse({ ...table, updatedAt }).updatedAt).toBe(inFull);
 });
 
 test('resting and hasViolations are not taken from the file', () => {
