@@ -13,6 +13,7 @@ import { shortenWaits } from './variety/shorten-waits';
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'unevenness'],
   patience: { effort: 1_000_000, rounds: 30 },
+  idleMoves: 6,
 };
 
 function emptyTurns({ rules, turns }: RotationTable): Turn[] {

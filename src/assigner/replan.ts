@@ -15,6 +15,8 @@ export type ReplanRequest = Readonly<{ fromTurn: number; newcomerIds?: readonly 
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'owed', 'changes'],
   patience: { effort: 300_000, rounds: 10 },
+  // Longer than for a new table, since no proof tells when the fairest has been found.
+  idleMoves: 16,
 };
 
 /** Puts everyone back where they were, as far as the rules allow. Any other place is a change. */

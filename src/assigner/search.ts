@@ -13,21 +13,20 @@ export type Goal = Readonly<{
   figures: readonly Figure[];
   /** Failing that, how long it goes on without a gain once the table is known to be fullest. */
   patience: Patience;
+  /** A walk ends after this many moves in a row without a gain. */
+  idleMoves: number;
 }>;
 
 const PATIENCE_FOR_GAPS: Patience = { effort: 2_000_000, rounds: 60 };
 
-/** A walk ends after this many drifts in a row without a gain. */
-const IDLE_DRIFTS = 3;
-const SHAKES_PER_DRIFT = 3;
+const MOVES_PER_DRIFT = 4;
 
-/** Makes small moves for as long as they gain, or until `isDone` after a gain. */
-function* walk(board: Board, isDone = () => false): Work {
+/** Drifts and shakes for as long as that gains, or until `isDone` after a gain. */
+function* walk(board: Board, goal: Goal, isDone = () => false): Work {
   let idle = 0;
-  while (idle < IDLE_DRIFTS && effortLeft(board) > 0) {
+  while (idle < goal.idleMoves && effortLeft(board) > 0) {
     const before = copyOf(board.cost);
-    yield* drift(board);
-    for (let count = 0; count < SHAKES_PER_DRIFT; count++) yield* shake(board);
+    yield* idle % MOVES_PER_DRIFT === 0 ? drift(board) : shake(board);
     const gained = isBetter(board.cost, before);
     if (gained && isDone()) return;
     idle = gained ? 0 : idle + 1;
@@ -35,11 +34,11 @@ function* walk(board: Board, isDone = () => false): Work {
 }
 
 /** Walks from a quite different table, and keeps the result unless it is worse. */
-function* leap(board: Board, aim: Figure): Work {
+function* leap(board: Board, goal: Goal, aim: Figure): Work {
   const before = checkpoint(board);
   yield* negotiate(board, aim);
   yield* repair(board, board.cost);
-  yield* walk(board);
+  yield* walk(board, goal);
   undoIfWorse(board, before);
 }
 
@@ -64,8 +63,8 @@ export function* search(board: Board, goal: Goal): Work<Figure[]> {
   let lastGain = { effort: board.effort, round: 0 };
   for (let round = 0; unproved.length > 0; round++) {
     const before = copyOf(board.cost);
-    if (round % 2 === 0 || !canAffordToNegotiate(board)) yield* walk(board, isDone);
-    else yield* leap(board, aimOfLeap(unproved, round));
+    if (round % 2 === 0 || !canAffordToNegotiate(board)) yield* walk(board, goal, isDone);
+    else yield* leap(board, goal, aimOfLeap(unproved, round));
     if (isBetter(board.cost, before)) lastGain = { effort: board.effort, round };
     yield* settleClaims(board, claims);
 

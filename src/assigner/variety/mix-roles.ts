@@ -22,7 +22,10 @@ function* handSpareTurnsOn(board: Board): Work {
       lot: board.random(),
     }))
     .sort((a, b) => b.surplus - a.surplus || b.onOneRole - a.onOneRole || a.lot - b.lot);
-  for (const { musician } of givers) yield* followChain(board, musician);
+  const least = Math.min(...givers.map(({ surplus }) => surplus));
+  for (const { musician, surplus } of givers) {
+    if (surplus >= least + board.totals.present) yield* followChain(board, musician);
+  }
 }
 
 /** In a tight table, people can trade roles only within their team. So this tries other teams. */

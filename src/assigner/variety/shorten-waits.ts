@@ -4,7 +4,7 @@ import { mayMove, returnTo } from '../steps';
 import { mixGain, tryToTrade } from './trade';
 
 /** One wait that can't be helped is no reason to leave everyone else's as long. */
-const EFFORT_AFTER_FAILING = 10_000;
+const EFFORT_AFTER_FAILING = 2_000;
 
 /** Turns in a row that someone sits out while present. */
 type Wait = { from: number; length: number };
