@@ -58,9 +58,13 @@ describe('someone who arrives', () => {
     expect(turnsAway(after(left, 'Ben', 'arrived', 3), 'Ben')).toEqual([1, 2, 5]);
   });
 
-  test('from outside the table joins it, away until that turn', () => {
+  test('from outside the table joins it', () => {
     const draft = after(sixTurns(), 'Chie', 'arrived', 2);
     expect(draft.rules.memberIds).toContain('Chie');
+  });
+
+  test('from outside the table was away until that turn', () => {
+    const draft = after(sixTurns(), 'Chie', 'arrived', 2);
     expect(turnsAway(draft, 'Chie')).toEqual([0, 1]);
   });
 
@@ -99,9 +103,13 @@ describe('those who can arrive', () => {
   });
 });
 
-test('a deleted member stays in the table, away from the re-planned turn on', () => {
+test('a deleted member stays in the table', () => {
   const draft = after(sixTurns(), 'Chie', 'arrived', 4, [ben, chie]);
   expect(draft.rules.memberIds).toContain('Aoi');
+});
+
+test('a deleted member is away from the re-planned turn on', () => {
+  const draft = after(sixTurns(), 'Chie', 'arrived', 4, [ben, chie]);
   expect(turnsAway(draft, 'Aoi')).toEqual([4, 5]);
 });
 

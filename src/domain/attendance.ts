@@ -1,9 +1,11 @@
-import { candidatesFor } from './drafts';
+import { possiblePlayers } from './drafts';
 import { refreshBalance } from './fair-share';
+import type { GroupData } from './group-data';
 import { awayIds, peopleOf } from './line-up';
 import { toPerson, type Member, type Person } from './member';
 import { sortPeople } from './names';
 import type { Absence, RotationTable } from './table';
+import { includesTurn } from './turn-ranges';
 
 /** Some people left or arrived. `fromTurn` is the first turn without them, or with them. */
 export type Attendance = Readonly<{
@@ -40,13 +42,12 @@ export function whoCanArrive(
   members: readonly Member[],
   turn: number,
 ): Person[] {
-  const candidates = candidatesFor(table, members);
   const away = awayIds(table.rules, turn);
   const deleted = new Set(deletedIds(table, members));
   const takingPart = new Set(table.rules.memberIds);
   return [
     ...peopleOf(table).filter(({ id }) => away.has(id) && !deleted.has(id)),
-    ...sortPeople(candidates.filter(({ id }) => !takingPart.has(id))),
+    ...sortPeople(possiblePlayers(table, members).filter(({ id }) => !takingPart.has(id))),
   ];
 }
 
@@ -57,7 +58,7 @@ export function whoCanArrive(
 export function toReplanDraft(
   table: RotationTable,
   { kind, memberIds, fromTurn }: Attendance,
-  { members, tables }: Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>,
+  { members, tables }: GroupData,
 ): { draft: RotationTable; newcomerIds: string[] } {
   const leaverIds = [...(kind === 'left' ? memberIds : []), ...deletedIds(table, members)];
   const newcomers =
@@ -78,7 +79,7 @@ export function toReplanDraft(
 
 /** The table's people who are no longer in the member list. */
 export function deletedIds(table: RotationTable, members: readonly Member[]): string[] {
-  const listed = new Set(candidatesFor(table, members).map(({ id }) => id));
+  const listed = new Set(possiblePlayers(table, members).map(({ id }) => id));
   return table.rules.memberIds.filter((id) => !listed.has(id));
 }
 
@@ -109,7 +110,7 @@ function addAsAway(table: RotationTable, person: Person): RotationTable {
 }
 
 function covers(absence: Absence, memberId: string, turn: number): boolean {
-  return absence.memberId === memberId && absence.from <= turn && turn <= absence.to;
+  return absence.memberId === memberId && includesTurn(absence, turn);
 }
 
 function withAbsences(table: RotationTable, absences: readonly Absence[]): RotationTable {

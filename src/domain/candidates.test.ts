@@ -13,29 +13,29 @@ const candidate = (table: RotationTable, name: string) =>
   candidatesForSlot(table, FIRST_SLOT).find((other) => other.name === name);
 
 describe('the order of candidates', () => {
-  it('leaves out the occupant', () => {
+  test('leaves out the occupant', () => {
     expect(order(aTable(drums('Aoi'), { members }))).toEqual(['Ben', 'Chie']);
   });
 
-  it('starts with whoever plays least', () => {
+  test('starts with whoever plays least', () => {
     const table = aTable(drums(null, 'Aoi', 'Aoi', 'Ben'), { members });
     expect(order(table)).toEqual(['Chie', 'Ben', 'Aoi']);
   });
 
-  it('puts the eligible before someone who plays less but breaks a rule', () => {
+  test('puts the eligible before someone who plays less but breaks a rule', () => {
     const table = aTable(drums(null, 'Ben'), {
       members: [aMember('Aoi', { roles: ['bell'] }), aMember('Ben')],
     });
     expect(order(table)).toEqual(['Ben', 'Aoi']);
   });
 
-  it('expects fewer turns of someone who is away for part of the time', () => {
+  test('expects fewer turns of someone who is away for part of the time', () => {
     const absences = [{ memberId: 'Aoi', from: 2, to: 3 }];
     const table = aTable(drums(null, 'Aoi', 'Ben', null), { rules: { absences } });
     expect(order(table)).toEqual(['Ben', 'Aoi']);
   });
 
-  it('counts the tables that this one is balanced with', () => {
+  test('counts the tables that this one is balanced with', () => {
     const dayOne = toBalancedTable(aTable(drums('Aoi', 'Aoi', 'Ben'), { members }));
     const table = aTable(drums(null), { members, rules: { balanceWith: [dayOne] } });
     expect(order(table)).toEqual(['Chie', 'Ben', 'Aoi']);
@@ -43,15 +43,15 @@ describe('the order of candidates', () => {
 });
 
 describe('a candidate', () => {
-  it('lists the turns that they play', () => {
+  test('lists the turns that they play', () => {
     expect(candidate(aTable(drums(null, 'Ben', 'Aoi', 'Ben')), 'Ben')?.turns).toEqual([1, 3]);
   });
 
-  it('is marked when already in the turn', () => {
+  test('is marked when already in the turn', () => {
     expect(candidate(aTable([{ drum: ['Aoi', 'Ben'] }]), 'Ben')?.inTurn).toBe(true);
   });
 
-  it('breaks a forbidden pair with someone else in the turn', () => {
+  test('breaks a forbidden pair with someone else in the turn', () => {
     const table = aTable([{ drum: ['Aoi', 'Ben'] }], {
       members,
       rules: { forbiddenPairs: [['Ben', 'Chie']] },
@@ -59,7 +59,7 @@ describe('a candidate', () => {
     expect(candidate(table, 'Chie')?.broken).toEqual(['isKeptApart']);
   });
 
-  it('may replace the very person that they are kept apart from', () => {
+  test('may replace the very person that they are kept apart from', () => {
     const table = aTable(drums('Aoi'), { members, rules: { forbiddenPairs: [['Aoi', 'Chie']] } });
     expect(candidate(table, 'Chie')?.broken).toEqual([]);
   });

@@ -19,7 +19,7 @@ export type Candidate = Person &
   }>;
 
 export function isEligible(candidate: Candidate): boolean {
-  return objections(candidate) === 0;
+  return weightAgainst(candidate) === 0;
 }
 
 /**
@@ -50,11 +50,12 @@ export function candidatesForSlot(
   const { members } = statisticsOf(table, table.rules.balanceWith);
   const surplus = new Map(members.map(({ player, deviation }) => [player.id, deviation]));
   return candidates.sort(
-    (a, b) => objections(a) - objections(b) || (surplus.get(a.id) ?? 0) - (surplus.get(b.id) ?? 0),
+    (a, b) =>
+      weightAgainst(a) - weightAgainst(b) || (surplus.get(a.id) ?? 0) - (surplus.get(b.id) ?? 0),
   );
 }
 
 /** Changing places counts for less than any broken rule. */
-function objections({ inTurn, broken, deleted }: Candidate): number {
+function weightAgainst({ inTurn, broken, deleted }: Candidate): number {
   return broken.length + (deleted ? 1 : 0) + (inTurn ? 0.5 : 0);
 }

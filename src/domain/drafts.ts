@@ -1,13 +1,11 @@
 import { refreshBalance } from './fair-share';
-import { peopleAmong, toPerson, type Member, type Person } from './member';
+import type { GroupData } from './group-data';
+import { peopleAmong, toPerson, type Member, type PossiblePlayer } from './member';
 import { addPairs, pairsAmong } from './pairs';
 import type { RotationTable, RuleSet } from './table';
 
 /** The part of a table that can change without making its turns anew. */
 export type TableDetails = Pick<RotationTable, 'title' | 'eventDate' | 'timing'>;
-
-/** What is on this phone today. */
-type Group = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
 
 const FIRST_RULES: RuleSet = {
   turnCount: 20,
@@ -19,7 +17,7 @@ const FIRST_RULES: RuleSet = {
 };
 
 /** A table that is yet to be set up. It gets its id and its dates when it is stored. */
-export function blankTable(group: Group): RotationTable {
+export function blankTable(group: GroupData): RotationTable {
   return {
     id: '',
     title: '',
@@ -35,7 +33,7 @@ export function blankTable(group: Group): RotationTable {
 }
 
 /** Absences and balancing belong to one day, so they aren't carried on. */
-function startingRules({ members, tables }: Group): RuleSet {
+function startingRules({ members, tables }: GroupData): RuleSet {
   const { turnCount, required, minRest, maxConsecutive, forbiddenPairs } =
     newestLocalTable(tables)?.rules ?? FIRST_RULES;
   return {
@@ -52,7 +50,7 @@ function startingRules({ members, tables }: Group): RuleSet {
  * A duplicate becomes the newest table, from which the next one starts. So it takes on the pairs
  * that were added after its original was made, or they would be forgotten.
  */
-export function withCurrentPairs(table: RotationTable, group: Group): RotationTable {
+export function withCurrentPairs(table: RotationTable, group: GroupData): RotationTable {
   if (table.source === 'imported') return table;
   const forbiddenPairs = addPairs(table.rules.forbiddenPairs, startingRules(group).forbiddenPairs);
   return { ...table, rules: { ...table.rules, forbiddenPairs } };
@@ -66,14 +64,17 @@ function newestLocalTable(tables: readonly RotationTable[]): RotationTable | und
 }
 
 /** Everyone who may take part. An imported table's people were never in this phone's list. */
-export function candidatesFor(table: RotationTable, members: readonly Member[]): readonly Person[] {
+export function possiblePlayers(
+  table: RotationTable,
+  members: readonly Member[],
+): readonly PossiblePlayer[] {
   return table.source === 'local' ? members : table.memberSnapshot;
 }
 
 /** What the assigner is given: `table` with its people and its balanced tables as they are today. */
-export function toDraft(table: RotationTable, { members, tables }: Group): RotationTable {
+export function toDraft(table: RotationTable, { members, tables }: GroupData): RotationTable {
   const { rules } = table;
-  const people = peopleAmong(candidatesFor(table, members), rules.memberIds);
+  const people = peopleAmong(possiblePlayers(table, members), rules.memberIds);
   const remaining = new Set(people.map(({ id }) => id));
   return {
     ...table,

@@ -6,14 +6,14 @@ const at = (turn: number, slot: number) => ({ turn, slot });
 const drums = (...names: string[]) => names.map((name) => ({ drum: [name] }));
 
 describe('the breaches that an edit adds', () => {
-  it('include a rest that is cut short before a later turn', () => {
+  test('include a rest that is cut short before a later turn', () => {
     const table = aTable(drums('Aoi', 'Ben'), { rules: { minRest: 1 } });
     expect(addedBreaches(table, placeMember(table, at(0, 0), 'Ben'))).toEqual([
       { memberId: 'Ben', rule: 'needsRest', turns: [0, 1] },
     ]);
   });
 
-  it('cover both members of a swap between turns', () => {
+  test('cover both members of a swap between turns', () => {
     const table = aTable(drums('Aoi', 'Ben', 'Chie', 'Aoi', 'Ben'), { rules: { minRest: 1 } });
     expect(addedBreaches(table, swapSlots(table, at(1, 0), at(3, 0)))).toEqual([
       { memberId: 'Aoi', rule: 'needsRest', turns: [0, 1] },
@@ -21,7 +21,7 @@ describe('the breaches that an edit adds', () => {
     ]);
   });
 
-  it('cover the occupant who is moved to a role that they cannot play', () => {
+  test('cover the occupant who is moved to a role that they cannot play', () => {
     const members = [aMember('Aoi', { roles: ['bell'] }), aMember('Ben')];
     const table = aTable([{ bell: ['Aoi'], drum: ['Ben'] }], { members });
     expect(addedBreaches(table, placeMember(table, at(0, 0), 'Ben'))).toEqual([
@@ -29,13 +29,13 @@ describe('the breaches that an edit adds', () => {
     ]);
   });
 
-  it('count a second role that someone cannot play as new', () => {
+  test('count a second role that someone cannot play as new', () => {
     const members = [aMember('Aoi', { roles: ['bell'] }), aMember('Ben')];
     const table = aTable([{ drum: ['Aoi'], largeDrum: ['Ben'] }], { members });
     expect(addedBreaches(table, placeMember(table, at(0, 1), 'Aoi'))).toHaveLength(1);
   });
 
-  it('leave out an earlier override that only changes places in its turn', () => {
+  test('leave out an earlier override that only changes places in its turn', () => {
     const table = aTable([{ drum: ['Aoi', 'Ben'] }, { drum: ['Aoi', 'Chie'] }], {
       rules: { minRest: 1 },
     });
@@ -44,24 +44,24 @@ describe('the breaches that an edit adds', () => {
 });
 
 describe('the pins that an edit loses', () => {
-  it('include the pin at the far end of a swap', () => {
+  test('include the pin at the far end of a swap', () => {
     const table = pinSlot(aTable(drums('Aoi', 'Ben')), at(1, 0));
     expect(lostPins(table, swapSlots(table, at(0, 0), at(1, 0)))).toEqual([
       { memberId: 'Ben', turn: 1 },
     ]);
   });
 
-  it('include one whose member changes places within their role', () => {
+  test('include one whose member changes places within their role', () => {
     const table = pinSlot(aTable([{ drum: ['Aoi', 'Ben'] }]), at(0, 0));
     expect(lostPins(table, placeMember(table, at(0, 1), 'Aoi'))).toHaveLength(1);
   });
 
-  it('leave out a pin that is taken off on purpose', () => {
+  test('leave out a pin that is taken off on purpose', () => {
     const table = pinSlot(aTable(drums('Aoi')), at(0, 0));
     expect(lostPins(table, unpinSlot(table, at(0, 0)))).toEqual([]);
   });
 
-  it('leave out a pin that a new slot pushes along', () => {
+  test('leave out a pin that a new slot pushes along', () => {
     const table = pinSlot(aTable(drums('Aoi')), at(0, 0));
     expect(lostPins(table, addSlot(table, 0, 'bell'))).toEqual([]);
   });

@@ -3,7 +3,7 @@ import type { RuleName } from './rules';
 import type { RotationTable } from './table';
 import { violationsOf, type Violation } from './violations';
 
-/** One member breaks one rule in these turns. Too little rest, for one, shows in two turns. */
+/** One member breaks one rule in these turns. Too little rest, for example, shows in two turns. */
 export type Breach = { memberId: string; rule: RuleName; turns: number[] };
 
 export type LostPin = Readonly<{ memberId: string; turn: number }>;
@@ -29,7 +29,8 @@ export function lostPins(before: RotationTable, after: RotationTable): LostPin[]
       if (!pinned || memberId === null) return [];
       // A slot that is added before it moves a pin along, and a plain unpinning moves nobody.
       const stays = after.turns[index]?.slots.some(
-        (slot, now) => slot.memberId === memberId && (slot.pinned || now === position),
+        (slot, newPosition) =>
+          slot.memberId === memberId && (slot.pinned || newPosition === position),
       );
       return stays ? [] : [{ memberId, turn: index }];
     }),

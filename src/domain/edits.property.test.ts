@@ -4,8 +4,8 @@ import { candidatesForSlot } from './candidates';
 import { addedBreaches } from './edit-warnings';
 import * as edits from './edits';
 import { ROLES } from './roles';
-import type { RotationTable, SlotAddress } from './table';
 import { swapPartnersFor } from './swap-partners';
+import type { RotationTable, SlotAddress } from './table';
 import { violationsOf } from './violations';
 
 const NAMES = ['Aoi', 'Ben', 'Chie', 'Dai', 'Emi', 'Fumi'];
@@ -66,7 +66,7 @@ describe('after any run of edits', () => {
   const always = (check: (table: RotationTable) => void) =>
     fc.assert(fc.property(editedTable, check), SEEDED);
 
-  it('nobody holds two slots in a turn', () => {
+  test('nobody holds two slots in a turn', () => {
     always((table) => {
       for (const { slots } of table.turns) {
         const ids = slots.flatMap((slot) => slot.memberId ?? []);
@@ -75,7 +75,7 @@ describe('after any run of edits', () => {
     });
   });
 
-  it('every turn still has the slots that the rules ask for', () => {
+  test('every turn still has the slots that the rules ask for', () => {
     always((table) => {
       for (const { slots } of table.turns) {
         for (const role of ROLES) {
@@ -86,7 +86,7 @@ describe('after any run of edits', () => {
     });
   });
 
-  it('no empty slot is pinned', () => {
+  test('no empty slot is pinned', () => {
     always((table) => {
       expect(allSlots(table).filter((slot) => slot.pinned && !slot.memberId)).toEqual([]);
     });
@@ -97,7 +97,7 @@ describe('for any slot', () => {
   const always = (check: (table: RotationTable, at: SlotAddress) => void) =>
     fc.assert(fc.property(anyTable, address, check), SEEDED);
 
-  it("a candidate's reasons are the markers that the slot gets when they are picked", () => {
+  test("a candidate's reasons are the markers that the slot gets when they are picked", () => {
     always((table, at) => {
       for (const { id, broken } of candidatesForSlot(table, at).filter(({ inTurn }) => !inTurn)) {
         const markers = violationsAt(edits.placeMember(table, at, id), at);
@@ -106,7 +106,7 @@ describe('for any slot', () => {
     });
   });
 
-  it('picking from outside the turn warns exactly when the candidate has a reason', () => {
+  test('picking from outside the turn warns exactly when the candidate has a reason', () => {
     always((table, at) => {
       for (const { id, broken } of candidatesForSlot(table, at).filter(({ inTurn }) => !inTurn)) {
         const breaches = addedBreaches(table, edits.placeMember(table, at, id));
@@ -115,7 +115,7 @@ describe('for any slot', () => {
     });
   });
 
-  it("a swap partner's objections are the markers that the two slots get", () => {
+  test("a swap partner's objections are the markers that the two slots get", () => {
     always((table, at) => {
       for (const partner of swapPartnersFor(table, at)) {
         const swapped = edits.swapSlots(table, at, partner.at);
@@ -125,7 +125,7 @@ describe('for any slot', () => {
     });
   });
 
-  it('every swap on offer can be made', () => {
+  test('every swap on offer can be made', () => {
     always((table, at) => {
       for (const partner of swapPartnersFor(table, at)) {
         const swapped = edits.swapSlots(table, at, partner.at);
@@ -134,7 +134,7 @@ describe('for any slot', () => {
     });
   });
 
-  it('a swap leaves everyone with as many turns as before', () => {
+  test('a swap leaves everyone with as many turns as before', () => {
     always((table, at) => {
       for (const partner of swapPartnersFor(table, at)) {
         const swapped = edits.swapSlots(table, at, partner.at);

@@ -28,41 +28,41 @@ const table = aTable(
 );
 
 describe('placing a member', () => {
-  it('replaces the occupant', () => {
+  test('replaces the occupant', () => {
     expect(names(placeMember(table, at(0, 1), 'Dai'))[0]).toEqual(['Aoi', 'Dai']);
   });
 
-  it('swaps two slots when they are already in the turn', () => {
+  test('swaps two slots when they are already in the turn', () => {
     expect(names(placeMember(table, at(0, 1), 'Aoi'))[0]).toEqual(['Ben', 'Aoi']);
   });
 
-  it('changes nothing when they hold that very slot', () => {
+  test('changes nothing when they hold that very slot', () => {
     expect(placeMember(table, at(0, 0), 'Aoi')).toBe(table);
   });
 
-  it('refuses someone who is not in the table', () => {
+  test('refuses someone who is not in the table', () => {
     expect(placeMember(table, at(0, 0), 'Stranger')).toBe(table);
   });
 
-  it('does not pass the pin on to the newcomer', () => {
+  test('does not pass the pin on to the newcomer', () => {
     const edited = placeMember(pinSlot(table, at(0, 0)), at(0, 0), 'Dai');
     expect(edited.turns[0].slots[0]).toEqual({ role: 'bell', memberId: 'Dai' });
   });
 });
 
 describe('swapping between turns', () => {
-  it('exchanges the two members', () => {
+  test('exchanges the two members', () => {
     expect(names(swapSlots(table, at(0, 1), at(1, 0)))).toEqual([
       ['Aoi', 'Chie'],
       ['Ben', 'Aoi'],
     ]);
   });
 
-  it('refuses to give someone two slots in a turn', () => {
+  test('refuses to give someone two slots in a turn', () => {
     expect(swapSlots(table, at(0, 0), at(1, 0))).toBe(table);
   });
 
-  it('moves a member into an empty slot', () => {
+  test('moves a member into an empty slot', () => {
     const gappy = aTable([{ drum: ['Aoi', null] }, { drum: [null, null] }]);
     expect(names(swapSlots(gappy, at(0, 0), at(1, 1)))).toEqual([
       [null, null],
@@ -72,7 +72,7 @@ describe('swapping between turns', () => {
 });
 
 describe('extra slots', () => {
-  it('start empty, after the others of their role', () => {
+  test('start empty, after the others of their role', () => {
     expect(addSlot(table, 0, 'bell').turns[0].slots).toEqual([
       { role: 'bell', memberId: 'Aoi' },
       { role: 'bell', memberId: null },
@@ -80,46 +80,46 @@ describe('extra slots', () => {
     ]);
   });
 
-  it('stop at the limit for a turn', () => {
+  test('stop at the limit for a turn', () => {
     const full = aTable([{ bell: new Array(MAX_SLOTS_PER_TURN).fill(null) }]);
     expect(addSlot(full, 0, 'drum')).toBe(full);
   });
 
-  it('can be removed again', () => {
+  test('can be removed again', () => {
     expect(removeSlot(addSlot(table, 0, 'bell'), at(0, 1)).turns).toEqual(table.turns);
   });
 
-  it('are the only slots that can be removed', () => {
+  test('are the only slots that can be removed', () => {
     const extended = addSlot(table, 0, 'bell');
     expect(removeSlot(extended, at(0, 0))).toBe(extended);
   });
 });
 
 describe('pins and labels', () => {
-  it('cannot pin an empty slot', () => {
+  test('cannot pin an empty slot', () => {
     const empty = aTable([{ drum: [null] }]);
     expect(pinSlot(empty, at(0, 0))).toBe(empty);
   });
 
-  it('leaves no trace of a pin that is taken off', () => {
+  test('leaves no trace of a pin that is taken off', () => {
     expect(unpinSlot(pinSlot(table, at(0, 0)), at(0, 0)).turns).toStrictEqual(table.turns);
   });
 
-  it('trims a label', () => {
+  test('trims a label', () => {
     expect(labelTurn(table, 1, ' 神社前　').turns[1].label).toBe('神社前');
   });
 
-  it('removes a label that is made blank', () => {
+  test('removes a label that is made blank', () => {
     expect(labelTurn(labelTurn(table, 1, '神社前'), 1, ' ')).toStrictEqual(table);
   });
 });
 
 describe('the turn that shows a change', () => {
-  it('is the one in view when that changed too', () => {
+  test('is the one in view when that changed too', () => {
     expect(turnShowingChange(table, swapSlots(table, at(0, 1), at(1, 0)), 1)).toBe(1);
   });
 
-  it('is otherwise the first that changed', () => {
+  test('is otherwise the first that changed', () => {
     expect(turnShowingChange(table, clearSlot(table, at(1, 0)), 0)).toBe(1);
   });
 });
@@ -132,32 +132,32 @@ describe('the state and the proof', () => {
     'adding a slot': addSlot(table, 0, 'drum'),
   });
 
-  it.each(placementEdits)('%s marks the table as edited', (_, edited) => {
+  test.each(placementEdits)('%s marks the table as edited', (_, edited) => {
     expect(edited.state).toBe('edited');
   });
 
-  it.each(placementEdits)('%s withdraws the proof', (_, edited) => {
+  test.each(placementEdits)('%s withdraws the proof', (_, edited) => {
     expect(edited).not.toHaveProperty('proof');
   });
 
-  it('both stand after pinning', () => {
+  test('both stand after pinning', () => {
     expect(pinSlot(table, at(0, 0))).toMatchObject({ state: 'generated', proof });
   });
 
-  it('both stand after labelling', () => {
+  test('both stand after labelling', () => {
     expect(labelTurn(table, 0, '駅前')).toMatchObject({ state: 'generated', proof });
   });
 
-  it('unpinning withdraws the proof', () => {
+  test('unpinning withdraws the proof', () => {
     expect(unpinSlot(pinSlot(table, at(0, 0)), at(0, 0))).not.toHaveProperty('proof');
   });
 
-  it('a partial table stays partial while a slot is empty', () => {
+  test('a partial table stays partial while a slot is empty', () => {
     const partial = aTable([{ drum: [null, null] }], { members });
     expect(placeMember(partial, at(0, 0), 'Aoi').state).toBe('partial');
   });
 
-  it('a partial table becomes edited when its last slot is filled', () => {
+  test('a partial table becomes edited when its last slot is filled', () => {
     const partial = aTable([{ drum: [null, 'Ben'] }], { members });
     expect(placeMember(partial, at(0, 0), 'Aoi').state).toBe('edited');
   });

@@ -1,4 +1,4 @@
-import { toPlayers } from './players';
+import { toPlayers, type Player } from './players';
 import type { BalancedTable, RotationTable, Tally } from './table';
 
 /** How much each of the table's people played, and how long they were there. */

@@ -4,6 +4,7 @@ import { sortPeople } from './names';
 import { remembered } from './remember';
 import { ROLES, type Role } from './roles';
 import type { RotationTable, RuleSet, Slot, Turn } from './table';
+import { includesTurn } from './turn-ranges';
 
 const sortedSnapshot = remembered((people: readonly Person[]) => sortPeople(people));
 
@@ -24,7 +25,7 @@ export function roleGroups(turn: Turn): RoleGroup[] {
 }
 
 export function awayIds({ absences = [] }: RuleSet, turn: number): Set<string> {
-  const current = absences.filter(({ from, to }) => from <= turn && turn <= to);
+  const current = absences.filter((absence) => includesTurn(absence, turn));
   return new Set(current.map((absence) => absence.memberId));
 }
 

@@ -1,7 +1,7 @@
 import { aMember, aTable, someMembers } from '../../test/support/builders';
 import { LATER } from '../../test/support/files';
 import type { Member } from './member';
-import { countNews, exceededLimit, merge, receivedTable } from './merge';
+import { countMerged, merge, receivedTable } from './merge';
 import type { RotationTable } from './table';
 
 const mergeMembers = (own: readonly Member[], incoming: Member[]) =>
@@ -40,17 +40,19 @@ describe('merging members', () => {
   test('counts what would be added and updated', () => {
     const incoming = [aMember('Aoi', { updatedAt: LATER }), aMember('Ben'), ...someMembers(2)];
     const own = [aMember('Aoi'), aMember('Ben')];
-    expect(countNews(own, mergeMembers(own, incoming).members)).toEqual({ added: 2, updated: 1 });
+    expect(countMerged(own, mergeMembers(own, incoming).members)).toEqual({ added: 2, updated: 1 });
   });
 });
 
 describe('the same name under another id', () => {
   const namesake = aMember('Aoi', { id: 'other' });
 
-  test('is kept, and marked', () => {
-    const merged = mergeMembers([aMember('Aoi')], [namesake]);
-    expect(namesIn(merged)).toEqual(['Aoi', 'Aoi (2)']);
-    expect(merged.markedNames).toEqual(['Aoi (2)']);
+  test('is kept, with a number', () => {
+    expect(namesIn(mergeMembers([aMember('Aoi')], [namesake]))).toEqual(['Aoi', 'Aoi (2)']);
+  });
+
+  test('is reported', () => {
+    expect(mergeMembers([aMember('Aoi')], [namesake]).markedNames).toEqual(['Aoi (2)']);
   });
 
   test('is noticed whatever its case, spaces and width', () => {
@@ -111,12 +113,4 @@ describe('a received table', () => {
     const fromColleague = aTable(LINE_UPS, { rules: { forbiddenPairs: [['Aoi', 'Cho']] } });
     expect(receivedTable(fromColleague, ownTable).rules.forbiddenPairs).toEqual([['Aoi', 'Cho']]);
   });
-});
-
-test.each([
-  [500, 300, null],
-  [501, 0, 'members'],
-  [0, 301, 'tables'],
-])('with %i members and %i tables, the limit passed is %s', (members, tables, limit) => {
-  expect(exceededLimit({ members: new Array(members), tables: new Array(tables) })).toBe(limit);
 });

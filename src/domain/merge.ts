@@ -1,16 +1,12 @@
-import { MAX_LENGTH, MAX_MEMBERS, MAX_TABLES } from './limits';
+import type { GroupData } from './group-data';
+import { MAX_LENGTH } from './limits';
 import type { Member } from './member';
-import { nameKey } from './names';
+import { nameKey, withSuffix } from './names';
 import { pairsNotIn } from './pairs';
 import type { ForbiddenPair, RotationTable } from './table';
 
-/** What a phone or a transfer file holds of a group. */
-export type GroupData = Readonly<{ members: readonly Member[]; tables: readonly RotationTable[] }>;
-
 /** `markedNames` are the names that got a number because someone else has the same name. */
-export type Merged = GroupData & Readonly<{ markedNames: readonly string[] }>;
-
-export const NO_DATA: GroupData = { members: [], tables: [] };
+type Merged = GroupData & Readonly<{ markedNames: readonly string[] }>;
 
 type Dated = Readonly<{ id: string; updatedAt: string }>;
 
@@ -21,16 +17,27 @@ export function isNewer(one: Dated, other: Dated): boolean {
 
 /** Matches by id and keeps the newer of each. On a tie `own` stays, so merging twice is harmless. */
 export function merge(own: GroupData, incoming: GroupData): Merged {
-  const { members, markedNames } = markSameNames(own.members, news(own.members, incoming.members));
+  const { members, markedNames } = mergeMembers(own.members, incoming.members);
   const ownTables = byId(own.tables);
-  const tables = incoming.tables
+  const changed = incoming.tables
     .map((table) => mergeCopies(ownTables.get(table.id), table))
     .filter((table) => table !== ownTables.get(table.id));
-  return { members: put(own.members, members), tables: put(own.tables, tables), markedNames };
+  return { members, tables: withItems(own.tables, changed), markedNames };
 }
 
-/** An imported copy may be one for families, so on either side it never costs a table its pairs. */
-function mergeCopies(own: RotationTable | undefined, incoming: RotationTable): RotationTable {
+export function mergeMembers(own: readonly Member[], incoming: readonly Member[]) {
+  const { members, markedNames } = markSameNames(own, newOrNewer(own, incoming));
+  return { members: withItems(own, members), markedNames };
+}
+
+/**
+ * The newer of two copies of a table. An imported copy may be one for families, which has no pairs,
+ * so when it wins it takes the other's source, and the other's pairs if it has none.
+ */
+export function mergeCopies(
+  own: RotationTable | undefined,
+  incoming: RotationTable,
+): RotationTable {
   if (!own || isNewer(incoming, own)) {
     return incoming.source === 'imported' ? receivedTable(incoming, own) : incoming;
   }
@@ -54,17 +61,10 @@ export function pairsDroppedBy(table: RotationTable, existing: RotationTable): F
   return pairsNotIn(existing.rules.forbiddenPairs, rules.forbiddenPairs);
 }
 
-export type CountLimit = 'members' | 'tables';
-
-export function exceededLimit(data: Record<CountLimit, readonly unknown[]>): CountLimit | null {
-  if (data.members.length > MAX_MEMBERS) return 'members';
-  return data.tables.length > MAX_TABLES ? 'tables' : null;
-}
-
-export type MergeCounts = Readonly<{ added: number; updated: number }>;
+type MergeCounts = Readonly<{ added: number; updated: number }>;
 
 /** What a merge does to one of the two lists. */
-export function countNews(own: readonly Dated[], merged: readonly Dated[]): MergeCounts {
+export function countMerged(own: readonly Dated[], merged: readonly Dated[]): MergeCounts {
   const kept = new Set(merged);
   const updated = own.filter((item) => !kept.has(item)).length;
   return { added: merged.length - own.length, updated };
@@ -75,7 +75,7 @@ function byId<T extends Dated>(items: readonly T[]): Map<string, T> {
 }
 
 /** Those of `incoming` that `own` lacks, or has an older copy of. */
-function news<T extends Dated>(own: readonly T[], incoming: readonly T[]): T[] {
+function newOrNewer<T extends Dated>(own: readonly T[], incoming: readonly T[]): T[] {
   const ownById = byId(own);
   return incoming.filter((item) => {
     const existing = ownById.get(item.id);
@@ -83,8 +83,11 @@ function news<T extends Dated>(own: readonly T[], incoming: readonly T[]): T[] {
   });
 }
 
-/** Each item takes the place of the one with its id, or goes last. No items, the very same list. */
-function put<T extends Dated>(own: readonly T[], items: readonly T[]): readonly T[] {
+/**
+ * Each item takes the place of the one with its id, or goes last. With no items the very same list
+ * comes back, so that nothing is saved.
+ */
+function withItems<T extends Dated>(own: readonly T[], items: readonly T[]): readonly T[] {
   return items.length === 0 ? own : [...byId([...own, ...items]).values()];
 }
 
@@ -108,8 +111,7 @@ function markSameNames(own: readonly Member[], arriving: readonly Member[]) {
 
 function numbered(name: string, isFree: (name: string) => boolean): string {
   for (let number = 2; ; number++) {
-    const mark = ` (${number})`;
-    const marked = [...name].slice(0, MAX_LENGTH.name - mark.length).join('') + mark;
+    const marked = withSuffix(name, ` (${number})`, MAX_LENGTH.name);
     if (isFree(marked)) return marked;
   }
 }

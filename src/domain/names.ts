@@ -9,6 +9,11 @@ export function lengthOf(text: string): number {
   return [...text].length;
 }
 
+/** `text` and then `suffix`, with the text cut as far as it takes to keep within `maxLength`. */
+export function withSuffix(text: string, suffix: string, maxLength: number): string {
+  return [...text].slice(0, maxLength - lengthOf(suffix)).join('') + suffix;
+}
+
 /**
  * Equal for two spellings of a name that differ only in case, spaces or character width.
  * For comparing only: normalising changes some kanji in real names.

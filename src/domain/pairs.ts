@@ -32,7 +32,7 @@ export function pairsAmong(
 /** The pairs that any table but the one with `tableId` has, each once. */
 export function pairsElsewhere(tables: readonly RotationTable[], tableId: string): ForbiddenPair[] {
   const pairs = tables.flatMap(({ id, rules }) => (id === tableId ? [] : rules.forbiddenPairs));
-  return addPairs([], pairs);
+  return eachOnce(pairs);
 }
 
 /** The pairs that a table has in `before` and no longer has in `after`, each once. */
@@ -44,5 +44,9 @@ export function pairsLost(
   const lost = before.flatMap(({ id, rules }) =>
     pairsNotIn(rules.forbiddenPairs, kept.get(id) ?? []),
   );
-  return addPairs([], lost);
+  return eachOnce(lost);
+}
+
+function eachOnce(pairs: readonly ForbiddenPair[]): ForbiddenPair[] {
+  return pairsNotIn(pairs, []);
 }

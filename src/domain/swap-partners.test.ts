@@ -4,12 +4,12 @@ import { swapPartnersFor } from './swap-partners';
 const FIRST_SLOT = { turn: 0, slot: 0 };
 
 describe('swap partners', () => {
-  it('leave out a turn that the member already plays', () => {
+  test('leave out a turn that the member already plays', () => {
     const table = aTable([{ drum: ['Aoi'] }, { drum: ['Aoi', 'Ben'] }, { drum: ['Chie'] }]);
     expect(swapPartnersFor(table, FIRST_SLOT)).toMatchObject([{ memberId: 'Chie' }]);
   });
 
-  it('put a harmless swap before an earlier one that breaks a rule', () => {
+  test('put a harmless swap before an earlier one that breaks a rule', () => {
     const table = aTable([{ drum: ['Aoi'] }, { bell: ['Ben'] }, { bell: ['Chie'] }], {
       members: [aMember('Aoi'), aMember('Ben', { roles: ['bell'] }), aMember('Chie')],
     });
@@ -19,7 +19,7 @@ describe('swap partners', () => {
     ]);
   });
 
-  it('of an empty slot are only filled slots', () => {
+  test('of an empty slot are only filled slots', () => {
     const table = aTable([{ drum: [null] }, { drum: [null] }, { drum: ['Aoi'] }]);
     expect(swapPartnersFor(table, FIRST_SLOT)).toMatchObject([{ memberId: 'Aoi' }]);
   });

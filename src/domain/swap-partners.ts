@@ -4,7 +4,7 @@ import type { Role } from './roles';
 import { brokenRules, isInTurn, type RestRules, type RuleName } from './rules';
 import type { RotationTable, Slot, SlotAddress } from './table';
 
-export type Objection = Readonly<{ memberId: string; rule: RuleName }>;
+type Objection = Readonly<{ memberId: string; rule: RuleName }>;
 
 /** A slot of another turn, and the rules that either member would break by changing places. */
 export type SwapPartner = Slot & Readonly<{ at: SlotAddress; objections: readonly Objection[] }>;

@@ -1,6 +1,7 @@
 import type { CalendarDay, TimeOfDay } from './calendar';
 import type { Person } from './member';
 import type { Role } from './roles';
+import { sumOf } from './sum';
 
 /** Two member ids. Either may be someone who isn't in this table: the pair is kept for later ones. */
 export type ForbiddenPair = readonly [string, string];
@@ -44,7 +45,7 @@ export type Turn = Readonly<{
 export type Timing = Readonly<{ start: TimeOfDay; minutesPerTurn: number }>;
 
 /** What the assigner proved of the table that it made. An edit withdraws it. */
-export type Proof = Readonly<{ fullest: boolean; fairest: boolean }>;
+type Proof = Readonly<{ fullest: boolean; fairest: boolean }>;
 
 export const TABLE_SOURCES = ['local', 'imported'] as const;
 export const TABLE_STATES = ['generated', 'edited', 'partial'] as const;
@@ -70,10 +71,7 @@ export type RotationTable = Readonly<{
 export type SlotAddress = Readonly<{ turn: number; slot: number }>;
 
 export function countEmptySlots(turns: readonly Turn[]): number {
-  return turns.reduce(
-    (count, turn) => count + turn.slots.filter((slot) => slot.memberId === null).length,
-    0,
-  );
+  return sumOf(turns, ({ slots }) => slots.filter((slot) => slot.memberId === null).length);
 }
 
 export function hasPins({ turns }: RotationTable): boolean {

@@ -15,3 +15,7 @@ export function toRanges(turns: readonly number[]): TurnRange[] {
 export function turnsIn({ from, to }: TurnRange): number[] {
   return Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
 }
+
+export function includesTurn({ from, to }: TurnRange, turn: number): boolean {
+  return from <= turn && turn <= to;
+}

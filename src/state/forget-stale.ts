@@ -1,4 +1,5 @@
 import { ref } from 'valtio';
+import { nearestTurn } from '../domain/current-turn';
 import type { RotationTable } from '../domain/table';
 import type { Bookmark, Store } from './store';
 
@@ -8,18 +9,22 @@ import type { Bookmark, Store } from './store';
  */
 export function forgetStale(store: Store, before: readonly RotationTable[]): void {
   const unchanged = new Set(before);
+  const replaced = store.tables.filter((table) => !unchanged.has(table));
   const histories = new Map(store.histories);
-  for (const table of store.tables.filter((other) => !unchanged.has(other))) {
+  const bookmarks = new Map(store.bookmarks);
+  for (const table of replaced) {
     histories.delete(table.id);
-    const bookmark = store.bookmarks.get(table.id);
-    if (bookmark)
-      store.bookmarks = ref(new Map(store.bookmarks).set(table.id, fit(bookmark, table)));
+    const bookmark = bookmarks.get(table.id);
+    if (bookmark) bookmarks.set(table.id, fit(bookmark, table));
   }
   store.histories = ref(histories);
+  // A new map would be saved even if it held the same bookmarks.
+  if (replaced.some(({ id }) => bookmarks.has(id))) store.bookmarks = ref(bookmarks);
 }
 
-function fit(bookmark: Bookmark, { turns, rules }: RotationTable): Bookmark {
-  const turn = Math.min(bookmark.turn, turns.length - 1);
-  const memberId = rules.memberIds.find((id) => id === bookmark.memberId);
-  return { turn, memberId };
+function fit(bookmark: Bookmark, table: RotationTable): Bookmark {
+  return {
+    turn: nearestTurn(table, bookmark.turn),
+    memberId: table.rules.memberIds.find((id) => id === bookmark.memberId),
+  };
 }

@@ -55,10 +55,10 @@ test('a bookmark lets go of a turn and a member that the new copy lacks', async 
   expect(app.store.bookmarks.get(table.id)).toEqual({ turn: 0 });
 });
 
-test('Replace clears every undo history and bookmark', async () => {
+test.each(['histories', 'bookmarks'])('Replace clears the %s', async (field) => {
   const app = await appInUse();
   await replaceWithTransfer(app, { members: [], tables: [table], settings });
-  expect([app.store.histories.size, app.store.bookmarks.size]).toEqual([0, 0]);
+  expect(app.store[field].size).toBe(0);
 });
 
 test('Replace leaves no trace of the old data in storage', async () => {

@@ -1,6 +1,7 @@
 import { ref } from 'valtio';
 import type { Device, IncomingFile } from '../device/device';
-import { merge, NO_DATA, receivedTable, type GroupData } from '../domain/merge';
+import { NO_DATA, type GroupData } from '../domain/group-data';
+import { merge, receivedTable } from '../domain/merge';
 import { defaultSettings } from '../domain/settings';
 import type { RotationTable } from '../domain/table';
 import { refuse, type Transfer } from '../formats/files/app-file';

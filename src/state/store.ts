@@ -16,7 +16,7 @@ export type History = Readonly<{
 }>;
 
 /** The file that the Import sheet shows. */
-export type OpenedFile = Readonly<{
+type OpenedFile = Readonly<{
   id: string;
   /** Null while the file is being read. */
   result: ReadResult | null;

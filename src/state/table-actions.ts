@@ -1,7 +1,7 @@
 import { ref } from 'valtio';
 import { withCurrentPairs } from '../domain/drafts';
 import { MAX_LENGTH, MAX_TABLES } from '../domain/limits';
-import { lengthOf } from '../domain/names';
+import { withSuffix } from '../domain/names';
 import type { RotationTable } from '../domain/table';
 import type { App, History, Store } from './store';
 
@@ -28,10 +28,9 @@ export function addTable({ store, device }: App, table: RotationTable): Rotation
   return added;
 }
 
-/** The copy's title ends in `suffix`, and is cut to make room for it. */
 export function duplicateTable(app: App, table: RotationTable, suffix: string): RotationTable {
-  const stem = [...table.title].slice(0, MAX_LENGTH.title - lengthOf(suffix)).join('');
-  return addTable(app, { ...withCurrentPairs(table, app.store), title: stem + suffix });
+  const title = withSuffix(table.title, suffix, MAX_LENGTH.title);
+  return addTable(app, { ...withCurrentPairs(table, app.store), title });
 }
 
 /** Stores the next value of an existing table, as one step that can be undone. */

@@ -1,5 +1,5 @@
+import type { GroupData } from '../../domain/group-data';
 import { MAX_FILE_MEGABYTES, MAX_MEMBERS, MAX_TABLES } from '../../domain/limits';
-import type { GroupData } from '../../domain/merge';
 import type { Settings } from '../../domain/settings';
 import type { RotationTable } from '../../domain/table';
 import { MAX_VALUE_MEGABYTES } from './sizes';
@@ -19,7 +19,7 @@ export const LIMITS = {
   valueMegabytes: MAX_VALUE_MEGABYTES,
 } as const;
 
-export type Limit = keyof typeof LIMITS;
+type Limit = keyof typeof LIMITS;
 
 /** Why a file can't be read. `detail` is for developers, and is in English. */
 export type Refusal =

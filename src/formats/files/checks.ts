@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
+import { exceededLimit } from '../../domain/group-data';
 import { MAX_MEMBERS } from '../../domain/limits';
-import { exceededLimit } from '../../domain/merge';
 import type { RotationTable } from '../../domain/table';
 import { refuse, type Refused } from './app-file';
 import { memberSchema } from './member-schema';
@@ -48,10 +48,8 @@ export function checkAgainst<Value>(
 ): Checked<Value> {
   const result = schema.safeParse(json);
   if (result.success) return { ok: true, value: result.data };
-  const detail = result.error.issues
-    .slice(0, 1)
-    .map((issue) => `${[...path, ...issue.path].join('.')}: ${issue.message}`)
-    .join('');
+  const [first] = result.error.issues;
+  const detail = first ? `${[...path, ...first.path].join('.')}: ${first.message}` : '';
   return refuse({ cause: 'damaged', detail });
 }
 

@@ -14,7 +14,7 @@ const PEEKED_BYTES = 256;
 export const BYTES_PER_STEP = 64 * 1024;
 
 /** About how much of the work is done once a file is decoded and parsed. */
-const PARSED = 0.4;
+const PROGRESS_WHEN_PARSED = 0.4;
 
 const envelope = z.looseObject({ kind: z.enum(['table', 'transfer']) });
 const fromNewerVersion = z.object({ schemaVersion: z.number().check(z.gt(SCHEMA_VERSION)) });
@@ -52,7 +52,7 @@ function* decode(bytes: Uint8Array): Generator<number, string> {
   for (let start = 0; start < bytes.length; start += BYTES_PER_STEP) {
     const end = start + BYTES_PER_STEP;
     pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
-    yield (PARSED * start) / bytes.length;
+    yield (PROGRESS_WHEN_PARSED * start) / bytes.length;
   }
   return pieces.join('');
 }
@@ -67,7 +67,7 @@ function* readTransfer(
 
   const tables: RotationTable[] = [];
   for (const [index, json] of unchecked.entries()) {
-    yield PARSED + ((1 - PARSED) * index) / unchecked.length;
+    yield PROGRESS_WHEN_PARSED + ((1 - PROGRESS_WHEN_PARSED) * index) / unchecked.length;
     const table = checkTable(json, ['tables', index]);
     if (!table.ok) return table;
     tables.push(table.value);

@@ -58,8 +58,9 @@ function heading(kind: AppFile['kind'], now: Date) {
 }
 
 function asFile(text: string): WriteResult {
-  if (exceedsBytes(text, MAX_FILE_BYTES))
+  if (exceedsBytes(text, MAX_FILE_BYTES)) {
     return refuse({ cause: 'tooLarge', limit: 'fileMegabytes' });
+  }
   return { ok: true, text };
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { exceededLimit, merge } from '../../domain/merge';
+import { exceededLimit } from '../../domain/group-data';
+import { merge } from '../../domain/merge';
 import { LIMITS, type Transfer } from '../../formats/files/app-file';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';

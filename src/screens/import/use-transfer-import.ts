@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { countNews, merge, type GroupData } from '../../domain/merge';
+import type { GroupData } from '../../domain/group-data';
+import { countMerged, merge } from '../../domain/merge';
 import { pairsLost } from '../../domain/pairs';
 import type { Transfer } from '../../formats/files/app-file';
 import type { Strings } from '../../i18n/strings';
@@ -59,7 +60,7 @@ function mergeQuestion(own: GroupData, incoming: GroupData, t: Strings) {
   const words = t.files.transfer;
   const merged = merge(own, incoming);
   const lines = (['members', 'tables'] as const).map((list) => {
-    const { added, updated } = countNews(own[list], merged[list]);
+    const { added, updated } = countMerged(own[list], merged[list]);
     return words.mergeCounts(t.common.tabs[list], added, updated);
   });
   const dropped = pairsLost(own.tables, merged.tables).length;

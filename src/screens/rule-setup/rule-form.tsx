@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { candidatesFor } from '../../domain/drafts';
+import { possiblePlayers } from '../../domain/drafts';
 import { sortPeople } from '../../domain/names';
 import { hasPins, type RotationTable } from '../../domain/table';
 import { typedFields } from '../../formats/files/fields';
@@ -34,7 +34,7 @@ export function RuleForm({ form, table, search, heading, action }: Props) {
   const { tell } = useDialogs();
   const navigation = useNavigation();
   const titleInput = useRef<TextInput>(null);
-  const candidates = useMemo(() => sortPeople(candidatesFor(table, members)), [table, members]);
+  const candidates = useMemo(() => sortPeople(possiblePlayers(table, members)), [table, members]);
 
   async function submit() {
     // A second tap can come while the form slides away.

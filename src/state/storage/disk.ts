@@ -1,5 +1,5 @@
 import type { Device, KeyValueStorage } from '../../device/device';
-import type { Entry } from './entries';
+import { nameOf, type Entry } from './entries';
 
 /**
  * Storage, and what the app knows of it. The app changes only keys that it has read or has just
@@ -28,6 +28,10 @@ export function openDisk(device: DiskDevice): Disk {
       return `${kind}/${lastTime}-${device.newId()}`;
     },
   };
+}
+
+export function noteStored({ known }: Disk, key: string, entry: Entry): void {
+  known.set(key, { name: nameOf(entry), value: entry.value });
 }
 
 export function keysOfKind(keys: readonly string[], kind: Entry['kind'] | 'discard'): string[] {

@@ -1,5 +1,5 @@
 import type { Member } from '../../domain/member';
-import { merge, NO_DATA } from '../../domain/merge';
+import { mergeCopies, mergeMembers } from '../../domain/merge';
 import type { Settings } from '../../domain/settings';
 import type { RotationTable } from '../../domain/table';
 import type { Bookmark, Store } from '../store';
@@ -30,32 +30,29 @@ export function toEntries({ members, tables, settings, bookmarks }: SavedData): 
   return entries;
 }
 
-/** Puts entries together, oldest first. Two copies of the same thing are joined as Merge does. */
+/**
+ * Puts entries together, oldest first. Two copies of the same thing are joined as Merge does.
+ * A lone copy stays the very same value, so that it isn't written again.
+ */
 export function joinEntries(entries: readonly Entry[]): SavedData {
   let members: readonly Member[] | undefined;
   let settings: Settings | undefined;
   let bookmarks: SavedData['bookmarks'] | undefined;
-  const tables = new Map<string, readonly RotationTable[]>();
+  const tables = new Map<string, RotationTable>();
 
   for (const { kind, value } of entries) {
-    if (kind === 'members') members = members ? joinMembers(members, value) : value;
-    if (kind === 'table') tables.set(value.id, joinTables(tables.get(value.id), value));
+    if (kind === 'members') members = members ? mergeMembers(members, value).members : value;
+    if (kind === 'table') {
+      const earlier = tables.get(value.id);
+      tables.set(value.id, earlier ? mergeCopies(earlier, value) : value);
+    }
     if (kind === 'settings') settings = value;
     if (kind === 'bookmarks') bookmarks = bookmarks ? new Map([...bookmarks, ...value]) : value;
   }
   return {
     members: members ?? [],
-    tables: [...tables.values()].flat(),
+    tables: [...tables.values()],
     settings,
     bookmarks: bookmarks ?? new Map(),
   };
-}
-
-function joinMembers(earlier: readonly Member[], later: readonly Member[]) {
-  return merge({ ...NO_DATA, members: earlier }, { ...NO_DATA, members: later }).members;
-}
-
-function joinTables(earlier: readonly RotationTable[] | undefined, later: RotationTable) {
-  if (!earlier) return [later];
-  return merge({ ...NO_DATA, tables: earlier }, { ...NO_DATA, tables: [later] }).tables;
 }

@@ -26,7 +26,7 @@ export type SavingApp = App & Readonly<{ persistence: Persistence }>;
 export function createPersistence(store: Store, device: DiskDevice): Persistence {
   const disk = openDisk(device);
   const defaults = store.settings;
-  const inTurn = createQueue();
+  const enqueue = createQueue();
 
   function currentEntries() {
     const { members, tables, settings, bookmarks } = store;
@@ -63,9 +63,9 @@ export function createPersistence(store: Store, device: DiskDevice): Persistence
   }
 
   return {
-    load: () => inTurn(load),
-    save: () => inTurn(save),
-    replace: (data) => inTurn(() => replace(data)),
+    load: () => enqueue(load),
+    save: () => enqueue(save),
+    replace: (data) => enqueue(() => replace(data)),
   };
 }
 

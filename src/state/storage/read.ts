@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { keysOfKind, type Disk } from './disk';
-import { ENTRY_KINDS, nameOf, type Entry } from './entries';
+import { keysOfKind, noteStored, type Disk } from './disk';
+import { ENTRY_KINDS, type Entry } from './entries';
 import { entryFromJson } from './entry-json';
 
 /** A value that failed to load. It is `everything` when storage can't even say what it holds. */
@@ -43,8 +43,8 @@ function parseDiscardList(json: string | null): string[] {
   }
 }
 
-async function readEntry({ storage, known }: Disk, key: string): Promise<Entry> {
-  const entry = entryFromJson((await storage.getItem(key)) ?? '');
-  known.set(key, { name: nameOf(entry), value: entry.value });
+async function readEntry(disk: Disk, key: string): Promise<Entry> {
+  const entry = entryFromJson((await disk.storage.getItem(key)) ?? '');
+  noteStored(disk, key, entry);
   return entry;
 }

@@ -1,5 +1,5 @@
 import { exceedsBytes } from '../../formats/files/sizes';
-import type { Disk } from './disk';
+import { noteStored, type Disk } from './disk';
 import { nameOf, type Entry } from './entries';
 import { entryToJson } from './entry-json';
 
@@ -41,8 +41,7 @@ export async function replaceEntries(disk: Disk, entries: readonly Entry[]): Pro
   }
   disk.discardLists.set(listKey, oldKeys);
   disk.known.clear();
-  for (const [key, entry] of fresh)
-    disk.known.set(key, { name: nameOf(entry), value: entry.value });
+  for (const [key, entry] of fresh) noteStored(disk, key, entry);
   return true;
 }
 
@@ -62,10 +61,9 @@ async function removeDiscarded(disk: Disk): Promise<void> {
 async function saveEntry(disk: Disk, entry: Entry, keys: readonly string[]): Promise<void> {
   const [key = disk.newKey(entry.kind), ...spareKeys] = keys;
   if (disk.known.get(key)?.value !== entry.value) {
-    const name = nameOf(entry);
-    disk.known.set(key, { name, value: null });
+    disk.known.set(key, { name: nameOf(entry), value: null });
     await write(disk, key, entry);
-    disk.known.set(key, { name, value: entry.value });
+    noteStored(disk, key, entry);
   }
   await removeKeys(disk, spareKeys);
 }
