@@ -8,12 +8,9 @@ const t = STRINGS.en;
 /** What "Add many" would make of a file, in an app that has no members yet. */
 export async function inspectRoster(bytes: Uint8Array) {
   const result = await readRosterFile(bytes);
-  return result.ok
-    ? ({ ok: true, report: reportOn(result.roster) } as const)
-    : ({
-        ok: false,
-        message: `${t.roster.source.refused}. ${t.roster.refusals[result.cause]}`,
-      } as const);
+  if (result.ok) return { ok: true, report: reportOn(result.roster) } as const;
+  const message = `${t.roster.source.refused}. ${t.roster.refusals[result.cause]}`;
+  return { ok: false, message } as const;
 }
 
 function reportOn([likeliest, ...others]: Roster) {

@@ -2,7 +2,7 @@ import type { Handover, TurnChanges } from '../domain/changes';
 import type { RotationTable } from '../domain/table';
 import type { Strings } from '../i18n/strings';
 import type { TableNames } from '../i18n/table-names';
-import { message, turnHeading } from './table-text';
+import { chatMessage, nameOrGap, turnHeading } from './text-parts';
 
 /** `table` is the re-planned one. */
 export type Replanned = Readonly<{
@@ -25,10 +25,10 @@ export function changesText(
       t.common.labelled(t.common.roles[handover.role], handoverText(handover, names, t)),
     ),
   ]);
-  return message(table, [[heading], ...turns, [words.restUnchanged]], t);
+  return chatMessage(table, [[heading], ...turns, [words.restUnchanged]], t);
 }
 
 /** "Aoi → Ben". */
-export function handoverText({ from, to }: Handover, { nameOf }: TableNames, t: Strings): string {
-  return [from, to].map((id) => (id === null ? t.share.gap : nameOf(id))).join(' → ');
+export function handoverText({ from, to }: Handover, names: TableNames, t: Strings): string {
+  return [from, to].map((id) => nameOrGap(id, names, t)).join(' → ');
 }

@@ -4,6 +4,7 @@ import type { RotationTable, Turn } from '../domain/table';
 import type { Strings } from '../i18n/strings';
 import type { TableNames } from '../i18n/table-names';
 import { toCsv } from './csv';
+import { nameOrGap } from './text-parts';
 
 type Column = { heading: string; cellOf(turn: Turn): string };
 
@@ -24,20 +25,14 @@ export function tableCsv(table: RotationTable, names: TableNames, t: Strings): s
   ]);
 }
 
-function roleColumns(
-  table: RotationTable,
-  role: Role,
-  { nameOf }: TableNames,
-  t: Strings,
-): Column[] {
+function roleColumns(table: RotationTable, role: Role, names: TableNames, t: Strings): Column[] {
   const slotsIn = (turn: Turn) => turn.slots.filter((slot) => slot.role === role);
   const count = Math.max(...table.turns.map((turn) => slotsIn(turn).length));
   return Array.from({ length: count }, (_, i) => ({
     heading: count === 1 ? t.common.roles[role] : `${t.common.roles[role]} ${i + 1}`,
     cellOf(turn) {
       const slot = slotsIn(turn)[i];
-      if (!slot) return '';
-      return slot.memberId === null ? t.share.gap : nameOf(slot.memberId);
+      return slot ? nameOrGap(slot.memberId, names, t) : '';
     },
   }));
 }

@@ -106,6 +106,7 @@ describe.each(['html', 'csv', 'text', 'memberText'])(
     test('keeps their plain name in an imported table', () => {
       const table = aTable([{ drum: ['Aoi'] }], { source: 'imported' });
 
+      expect(outputsOf(table, [])[output]).toContain('Aoi');
       expect(outputsOf(table, [])[output]).not.toContain('(removed)');
     });
   },

@@ -30,10 +30,14 @@ export function widthInEms(text: string): number {
 
 /** Sets `text` on one line if that takes type no smaller than `minSize`, and otherwise wraps it. */
 export function fitText(text: string, { width, size, minSize = size }: Box): FittedText {
-  const sizeOnOneLine = Math.floor((2 * width) / widthInEms(text)) / 2;
+  const sizeOnOneLine = downToHalfPoint(width / widthInEms(text));
   const fitted = Math.max(minSize, Math.min(size, sizeOnOneLine));
   const lines = fitted <= sizeOnOneLine ? 1 : countLines(text, width / fitted);
   return { text, size: fitted, height: lines * fitted * LINE_HEIGHT };
+}
+
+function downToHalfPoint(size: number): number {
+  return Math.floor(2 * size) / 2;
 }
 
 /** Wraps as the sheet's style does: between words, and within one only if it is wider than a line. */

@@ -12,14 +12,14 @@ export function namePages(content: Content, t: Strings): Markup[] {
   const { table } = content;
   const legend = rolesIn(table).map((role) => roleName(role, t));
   const column = (entries: Entry[]) =>
-    markup`<div class="column">${entries.map((entry) => member(entry, table, t))}</div>`;
+    markup`<div class="column">${entries.map((entry) => memberRow(entry, table, t))}</div>`;
   return layOutNames(content).map(
     (columns) => markup`<div class="legend"><h2>${t.share.findYourName}</h2>${legend}</div>
       <div class="columns">${columns.map(column)}</div>`,
   );
 }
 
-function member(
+function memberRow(
   { opensGrade, name, placements, height }: Entry,
   table: RotationTable,
   t: Strings,

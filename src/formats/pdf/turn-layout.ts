@@ -12,8 +12,8 @@ const LONG_PLACE_SIZE = 9;
 
 const LINE_SPACING = 4;
 
-/** The space added to each turn, widest first. */
 const TIGHTEST_SPACING = 4;
+/** The space added to each turn, widest first. */
 const SPACINGS = [28, 24, 20, 16, 14, 12, 10, 9, 8, 7, 6, 5, TIGHTEST_SPACING];
 
 /** Names side by side, one in each of a role's lanes. Null is an empty slot. */

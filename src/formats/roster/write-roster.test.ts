@@ -57,9 +57,15 @@ test('a kanji lost when Excel saved the CSV as Shift_JIS is still asked about', 
   expect(read('名前,ふりがな,学年,担当,休会中\r', '??田,,小5,鉦,')).toEqual(['2? oddName']);
 });
 
-test('the CSV is in the words of the app, and has no notes', () => {
-  const member = aMember('山田 太郎', { reading: 'やまだ', roles: ['bell', 'drum'], note: '内緒' });
+test('the CSV is in the words of the app', () => {
+  const member = aMember('山田 太郎', { reading: 'やまだ', roles: ['bell', 'drum'] });
   expect(writeRoster([member], STRINGS.ja)).toBe(
     '\uFEFF名前,ふりがな,学年,担当,休会中\r\n山田 太郎,やまだ,小5,鉦、太鼓,\r\n',
+  );
+});
+
+test('a note leaves no trace in the CSV', () => {
+  expect(writeRoster([aMember('Aoi', { note: '内緒' })], STRINGS.ja)).toBe(
+    writeRoster([aMember('Aoi')], STRINGS.ja),
   );
 });
