@@ -24,7 +24,11 @@ test('a pair who must each play two turns in three is named', () => {
   expect(blocking('ABC', ['AB'], { minRest: 0, maxConsecutive: 2 })).toEqual(['AB']);
 });
 
-test("three who avoid each other don't fit two teams, and a harmless pair isn't named", () => {
+test("three who avoid each other don't fit two teams", () => {
+  expect(blocking('DABC', ['AB', 'BC', 'CA'])).toEqual(['AB', 'BC', 'CA']);
+});
+
+test("a harmless pair isn't named along with those that block", () => {
   expect(blocking('DABC', ['DA', 'AB', 'BC', 'CA'])).toEqual(['AB', 'BC', 'CA']);
 });
 

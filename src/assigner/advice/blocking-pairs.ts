@@ -24,11 +24,14 @@ export function findBlockingPairs(
   if (!suspects) return null;
 
   // A suspect is cleared when the others are in the way without it.
-  return suspects.reduce((kept, suspect) => {
-    const forbiddenPairs = kept.filter((pair) => pair !== suspect);
-    const others = effort.left > 0 && pairsInTheWay(people, { ...rules, forbiddenPairs }, effort);
-    return others && others.length > 0 ? forbiddenPairs : kept;
-  }, suspects);
+  let blocking = suspects;
+  for (const suspect of suspects) {
+    if (effort.left <= 0) break;
+    const others = blocking.filter((pair) => pair !== suspect);
+    const stillInTheWay = pairsInTheWay(people, { ...rules, forbiddenPairs: others }, effort);
+    if (stillInTheWay?.length) blocking = others;
+  }
+  return blocking;
 }
 
 /** Every pair that was met in the first window which proves impossible to fill. */

@@ -27,7 +27,7 @@ export function fairnessReport(
   const statistics = statisticsOf(table, scope === 'combined' ? others : []);
 
   // The proof is of the combined counts as they were, so an edit to another table withdraws it too.
-  const isFairest = table.proof?.fairest === true && countsText(others) === countsText(asGenerated);
+  const isFairest = table.proof?.fairest === true && haveSameTallies(others, asGenerated);
   const showsProvenCounts = isFairest && (scope === 'combined' || others.length === 0);
   return {
     ...statistics,
@@ -37,9 +37,8 @@ export function fairnessReport(
   };
 }
 
-function countsText(tables: readonly BalancedTable[]): string {
-  return JSON.stringify(
-    tables.map(({ tallies }) => tallies),
-    ['memberId', 'played', 'present'],
-  );
+function haveSameTallies(a: readonly BalancedTable[], b: readonly BalancedTable[]): boolean {
+  const figuresOf = ({ tallies }: BalancedTable) =>
+    tallies.map(({ memberId, played, present }) => [memberId, played, present]);
+  return JSON.stringify(a.map(figuresOf)) === JSON.stringify(b.map(figuresOf));
 }

@@ -16,7 +16,7 @@ export function partAll(seating: Seating, met: Clash[]): boolean {
   // Not `some`: Hermes allows only about a hundred nested calls through a built-in function.
   for (const player of clash.two) {
     player.awayIn[clash.turn] = true;
-    const parted = replace(seating, player, clash.turn) && partAll(seating, met);
+    const parted = handOver(seating, player, clash.turn) && partAll(seating, met);
     player.awayIn[clash.turn] = false;
     if (parted) return true;
   }
@@ -33,7 +33,7 @@ function findClash(seating: Seating): Clash | null {
 }
 
 /** Hands the player's seat in `turn` to someone else. If nobody can take it, they keep it. */
-function replace(seating: Seating, player: Player, turn: number): boolean {
+function handOver(seating: Seating, player: Player, turn: number): boolean {
   const seat = seatOf(seating, player, turn);
   if (!seat) return true;
   giveSeat(seating, seat, null);

@@ -19,7 +19,13 @@ test('giving up rest also lifts a limit of one turn in a row', () => {
   expect(changes).toContainEqual({ kind: 'moreInARow', maxConsecutive: 2 });
 });
 
-test('only as many left-out members are included as it takes, and only with the skill', () => {
+test('only as many left-out members are included as it takes', () => {
+  const leftOut = ['Ben', 'Chie', 'Dai'].map((name) => aMember(name));
+  const changes = changesFor(someMembers(2), { required: drums(2), minRest: 1 }, leftOut);
+  expect(changes[0]).toEqual({ kind: 'include', memberIds: ['Ben', 'Chie'] });
+});
+
+test('a left-out member without the skill is passed over', () => {
   const leftOut = [
     aMember('Aoi', { roles: ['bell'] }),
     ...['Ben', 'Chie', 'Dai'].map((name) => aMember(name)),

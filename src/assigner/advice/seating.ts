@@ -15,7 +15,7 @@ export type Seating = {
   effort: { left: number };
 };
 
-/** `player` takes `seat`, and so do those in `before`, who are waiting for this to happen. */
+/** `player` takes `seat`. That frees the seat's holder to make the move `before`. */
 type Move = { player: Player; seat: Seat; before: Move | null };
 
 const NO_SEATS: readonly Seat[] = [];
