@@ -50,7 +50,7 @@ export type IncomingFile = {
   read(): Promise<Uint8Array>;
 };
 
-export type FileKind = 'table' | 'transfer' | 'csv';
+type FileKind = 'table' | 'transfer' | 'csv';
 
 /** `name` is safe as a file name, and has no extension: the kind decides that. */
 export type OutgoingFile = { kind: FileKind; name: string; text: string };
@@ -61,7 +61,7 @@ export type PrintedPage = { name: string; html: string; margin: number };
 /** The share sheet doesn't tell whether anything was sent, only that it was shown. */
 export type ShareOutcome = 'shown' | 'unavailable';
 
-export type Choice<Value> = { value: Value; label: string; destructive?: boolean };
+type Choice<Value> = { value: Value; label: string; destructive?: boolean };
 
 export type Question<Value> = {
   title: string;

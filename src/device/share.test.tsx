@@ -71,6 +71,10 @@ describe('a PDF', () => {
   test("is offered under the page's name", async () => {
     await sharePdf(PAGE);
     expect(offeredFile().name).toBe('Summer.pdf');
+  });
+
+  test('is offered as it was rendered', async () => {
+    await sharePdf(PAGE);
     expect(await offeredFile().text()).toBe('%PDF');
   });
 

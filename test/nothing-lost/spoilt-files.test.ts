@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { finish } from '../../src/assigner/plan';
-import { statisticsOf } from '../../src/domain/statistics';
 import { defaultSettings } from '../../src/domain/settings';
+import { statisticsOf } from '../../src/domain/statistics';
 import type { RotationTable } from '../../src/domain/table';
 import { describeRefusal } from '../../src/formats/files/describe-refusal';
 import { readAppFile } from '../../src/formats/files/read-file';

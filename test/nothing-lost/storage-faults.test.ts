@@ -119,9 +119,14 @@ describe.each([
       }
     });
 
-    test('the app says so, and Retry saves the rest', async () => {
-      for (const { app, storage } of await withFaultAtEachCall(fault, action)) {
+    test('the app says so', async () => {
+      for (const { app } of await withFaultAtEachCall(fault, action)) {
         expect(app.store.saveFailed).toBe(true);
+      }
+    });
+
+    test('Retry saves the rest', async () => {
+      for (const { app, storage } of await withFaultAtEachCall(fault, action)) {
         await retryStorage(app);
         expect(await storedData(storage)).toEqual(dataOf(app.store));
       }

@@ -31,20 +31,30 @@ test('one unreadable table does not hide the others', async () => {
   expect(app.store).toMatchObject({ members: [aoi], tables: [sunday], unreadable: ['table'] });
 });
 
-test.each([
+describe.each([
   ['is cut short', (value: string) => value.slice(0, 50)],
   ['has the wrong shape', (value: string) => value.replace('"turns"', '"terns"')],
   ['is from a newer version', (value: string) => value.replace('"version":1', '"version":2')],
-])('a value that %s is reported, and outlives a save', async (_what, spoil) => {
-  const storage = await storageWith(SEED);
-  const key = keyHolding(storage, 'Saturday');
-  const spoilt = spoil(storage.values.get(key));
-  storage.values.set(key, spoilt);
+])('a value that %s', (_what, spoil) => {
+  async function startWithItAndSave() {
+    const storage = await storageWith(SEED);
+    const key = keyHolding(storage, 'Saturday');
+    const spoilt = spoil(storage.values.get(key));
+    storage.values.set(key, spoilt);
+    const app = await startOn(storage);
+    await importTable(app, saturday);
+    return { app, storage, key, spoilt };
+  }
 
-  const app = await startOn(storage);
-  await importTable(app, saturday);
-  expect(app.store.unreadable).toEqual(['table']);
-  expect(storage.values.get(key)).toBe(spoilt);
+  test('is reported', async () => {
+    const { app } = await startWithItAndSave();
+    expect(app.store.unreadable).toEqual(['table']);
+  });
+
+  test('outlives a save', async () => {
+    const { storage, key, spoilt } = await startWithItAndSave();
+    expect(storage.values.get(key)).toBe(spoilt);
+  });
 });
 
 test('members added meanwhile are saved beside the unreadable list', async () => {
