@@ -8,7 +8,7 @@ import type { Section } from './sections';
 
 export type Column = Readonly<{ index: number; heading: string; field: Field | null }>;
 
-/** The columns that describe one person. */
+/** The columns that describe one person, and what an x means as a mark in them. */
 export type Layout = Readonly<{ columns: readonly Column[]; xMeans: 'yes' | 'no' | 'unclear' }>;
 
 /** What tells 名前（1人目） from 名前（2人目）. */

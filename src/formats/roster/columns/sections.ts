@@ -65,7 +65,10 @@ function under(upper: string, lower: string): string {
   return saysItAll ? lower : `${upper}(${lower})`;
 }
 
-/** A member's row may hold heading words such as 鉦 too, but its grade gives it away. */
+/**
+ * A member's row may hold heading words such as 鉦 too, but its grade gives it away.
+ * 保護者 doesn't count, since it is a heading as well as a grade.
+ */
 export function holdsGrade(cells: readonly string[]): boolean {
   return cells.some((cell) => isPlainlyGrade(cell) && readHeading(cell)?.field !== 'otherPerson');
 }

@@ -13,13 +13,17 @@ export function withReadingsBesideNames(rows: readonly Row[]): readonly Row[] {
   const column = stackedColumn(rows);
   if (column === undefined) return rows;
   const joined: Row[] = [];
-  let taken: Row | undefined;
-  rows.forEach((row, i) => {
-    if (row === taken) return;
+  let usedUp: Row | undefined;
+  for (const [i, row] of rows.entries()) {
+    if (row === usedUp) continue;
     const below = rows[i + 1];
-    taken = below && belongTogether(row, below, column) ? below : undefined;
-    joined.push(taken ? join(row.cells, taken, column) : join([], row, column));
-  });
+    if (below && belongTogether(row, below, column)) {
+      joined.push(join(row.cells, below, column));
+      usedUp = below;
+    } else {
+      joined.push(join([], row, column));
+    }
+  }
   return joined;
 }
 

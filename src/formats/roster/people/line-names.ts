@@ -21,12 +21,22 @@ export function withoutHonorific(name: string): string {
 function countReadingWords(words: readonly string[]): number {
   const [first = '', second = '', third = '', fourth = ''] = words;
   if (isKana(first)) return 0;
-  if (words.length === 4) return isKana(third) && isKana(fourth) ? 2 : 0;
-  if (words.length === 3 && isKana(third)) {
-    return isKana(second) && lengthOf(first) >= LONGEST_NAME_HALF ? 2 : 1;
+  switch (words.length) {
+    // 山田太郎 やまだたろう, but not 山田 さくら.
+    case 2: {
+      const isWhole = isWholeName(first) || lengthOf(second) > LONGEST_KANA_GIVEN_NAME;
+      return isKana(second) && isWhole ? 1 : 0;
+    }
+    // 山田太郎 やまだ たろう, or 山田 さくら やまださくら.
+    case 3:
+      if (!isKana(third)) return 0;
+      return isKana(second) && lengthOf(first) >= LONGEST_NAME_HALF ? 2 : 1;
+    // 山田 太郎 やまだ たろう.
+    case 4:
+      return isKana(third) && isKana(fourth) ? 2 : 0;
+    default:
+      return 0;
   }
-  const whole = isWholeName(first) || lengthOf(second) > LONGEST_KANA_GIVEN_NAME;
-  return words.length === 2 && isKana(second) && whole ? 1 : 0;
 }
 
 /** Whether a typed name may be several people's, or have something else stuck to it. */

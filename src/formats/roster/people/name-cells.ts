@@ -14,7 +14,9 @@ const MAY_BE_READING: readonly (Field | null)[] = [null, 'reading', 'lookalike']
 
 /** A list with no column for the reading or the grade may have it in brackets after the name. */
 export function readName(cells: readonly Cell[]): Naming & { gradeText: string } {
-  const [name, reading, gradeText] = [nameIn(cells), readingIn(cells), textOf(cells, 'grade')];
+  const name = nameIn(cells);
+  const reading = readingIn(cells);
+  const gradeText = textOf(cells, 'grade');
   const [, bare = '', aside = ''] = WITH_ASIDE.exec(name) ?? [];
   if (gradeText === '' && isPlainlyGrade(aside)) {
     return { name: bare.trim(), reading, gradeText: aside };

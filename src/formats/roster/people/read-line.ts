@@ -25,14 +25,14 @@ export function readLine(line: string): Details[] {
   const isAboutTheList = ABOUT_THE_LIST.test(line) || (parts.length < 3 && isRemark(line));
   if (firstName === -1 || (!hasDetails && isAboutTheList)) return [];
 
-  const shared = parts.slice(0, firstName);
+  const sharedByAll = parts.slice(0, firstName);
   const mentions = toMentions(parts.slice(firstName));
   // "山田、太郎 小3" may be one child or two.
   const bare = mentions.filter((mention) => mention.parts.length === 0);
   const uneven = bare.length > 0 && bare.length < mentions.length;
   const doubts = { name: uneven, roles: NEGATION.test(line) ? line : undefined };
   return mentions.map((mention) =>
-    toDetails({ ...mention, parts: [...shared, ...mention.parts] }, doubts),
+    toDetails({ ...mention, parts: [...sharedByAll, ...mention.parts] }, doubts),
   );
 }
 
@@ -70,12 +70,7 @@ function startsAnother({ parts }: Mention, part: Part, next: Part | undefined): 
 function toDetails({ name, reading, parts }: Mention, aboutLine: Doubts): Details {
   const textsOf = (wanted: Part['kind']) =>
     parts.filter(({ kind }) => kind === wanted).map(({ text }) => text);
-  const [first = [], second = first] = textsOf('grade').map(possibleGrades);
-  const { grade, doubt } = gradeDetails(
-    textsOf('grade').join(' '),
-    [...new Set([...first, ...second])],
-    first.filter((option) => second.includes(option)),
-  );
+  const { grade, doubt } = readGrade(textsOf('grade'));
   const roleTexts = [...textsOf('roles'), ...textsOf('text')];
   return {
     ...NO_DETAILS,
@@ -89,4 +84,12 @@ function toDetails({ name, reading, parts }: Mention, aboutLine: Doubts): Detail
       roles: aboutLine.roles ?? (textsOf('text').join(' ') || undefined),
     },
   };
+}
+
+/** A line may give the grade in two parts, as in "中学生 2年". Parts that disagree are asked about. */
+function readGrade(texts: readonly string[]) {
+  const [first = [], second = first] = texts.map(possibleGrades);
+  const inEither = [...new Set([...first, ...second])];
+  const inBoth = first.filter((grade) => second.includes(grade));
+  return gradeDetails(texts.join(' '), inBoth.length > 0 ? inBoth : inEither);
 }

@@ -24,7 +24,7 @@ export function toRows(grid: Grid): Row[] {
   const rows: Row[] = [];
   grid.forEach((written, index) => {
     const above = rows[rows.length - 1]?.cells ?? [];
-    const cells = written.map(tidy).map((cell, i) => (DITTO.test(cell) && above[i]) || cell);
+    const cells = written.map(tidy).map((cell, i) => withoutDitto(cell, above[i]));
     while (cells[cells.length - 1] === '') cells.pop();
     if (cells.length > 0) rows.push({ number: index + 1, cells, width: written.length });
   });
@@ -43,6 +43,10 @@ export function filled(cells: readonly string[]): string[] {
 /** The cells of one column that hold something. */
 export function columnOf(rows: readonly Row[], column: number): string[] {
   return filled(rows.map(({ cells }) => cells[column] ?? ''));
+}
+
+function withoutDitto(cell: string, above: string | undefined): string {
+  return above && DITTO.test(cell) ? above : cell;
 }
 
 function tidy(cell: string): string {

@@ -25,6 +25,8 @@ const COUNTED_THROUGH = /grade|年/;
 const OF_ANOTHER_YEAR = /^[新元旧] ?[小中高]|来年|去年|昨年|から/;
 /** Common names that look like a school's short name. */
 const NO_SCHOOL = /^([田山野畑畠浜竹谷村]中|[日大]高)/;
+/** 3 may be a row's number, and 一 or 高 a name. */
+const NEEDS_A_HEADING = /^(.|[\d.()-]+|しょう|こう|ちゅう)$/;
 const PIECE = /[^()・/、,]+/g;
 const AGE = /^(\d\d?)[歳才代]$/;
 
@@ -55,11 +57,9 @@ function gradesCalled(key: string): Grade[] {
   return gradesInYear(Number(year), COUNTED_THROUGH.test(key));
 }
 
-/** Whether the text is a grade wherever it stands. 3 may be a row's number, and 一 or 高 a name. */
+/** Whether the text is a grade wherever it stands. */
 export function isPlainlyGrade(text: string): boolean {
-  return (
-    possibleGrades(text).length > 0 && !/^(.|[\d.()-]+|しょう|こう|ちゅう)$/.test(searchKey(text))
-  );
+  return possibleGrades(text).length > 0 && !NEEDS_A_HEADING.test(searchKey(text));
 }
 
 /** 5 or 5年, which names no school. */

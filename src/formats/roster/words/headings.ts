@@ -16,7 +16,7 @@ export type Field =
   | 'inactive'
   // Names that may or may not be the members'.
   | 'maybeName'
-  // The rest are known to be of no use. A lookalike is such as last year's roles.
+  // The rest are known to be of no use. A lookalike holds, for example, last year's roles.
   | 'otherPerson'
   | 'lookalike'
   | 'other';
