@@ -18,15 +18,15 @@ async function setUp(memberCount: number, rest: Record<string, number>) {
 describe("10 members with one turn's rest", () => {
   const generated = async () => generate(await setUp(10, { 'Turns of rest': 1 }));
 
-  it('fill every slot', async () => {
+  test('fill every slot', async () => {
     expect(playersByTurn(await generated()).flat()).toHaveLength(30);
   });
 
-  it('never play back to back', async () => {
+  test('never play back to back', async () => {
     expect(backToBack(await generated())).toEqual([]);
   });
 
-  it('have a spread of at most 1 in Statistics', async () => {
+  test('have a spread of at most 1 in Statistics', async () => {
     await generated();
     await openStatistics();
     expect(screen.getByLabelText(/^Spread [01]$/)).toBeOnTheScreen();
@@ -37,11 +37,11 @@ describe('8 members with no rest and at most 2 turns in a row', () => {
   const generated = async () =>
     generate(await setUp(8, { 'Turns of rest': 0, 'Most turns in a row': 2 }));
 
-  it('fill every slot', async () => {
+  test('fill every slot', async () => {
     expect(playersByTurn(await generated()).flat()).toHaveLength(30);
   });
 
-  it('have a spread of at most 1 in Statistics', async () => {
+  test('have a spread of at most 1 in Statistics', async () => {
     await generated();
     await openStatistics();
     expect(screen.getByLabelText(/^Spread [01]$/)).toBeOnTheScreen();
@@ -51,24 +51,24 @@ describe('8 members with no rest and at most 2 turns in a row', () => {
 describe("8 members with one turn's rest", () => {
   const generated = async () => generate(await setUp(8, { 'Turns of rest': 1 }));
 
-  it('are said to be too few before Generate', async () => {
+  test('are said to be too few before Generate', async () => {
     await setUp(8, { 'Turns of rest': 1 });
     expect(
       screen.getByText("With 1 turn's rest, this takes 10 members. You have 8."),
     ).toBeOnTheScreen();
   });
 
-  it('make a partial table of 24 filled slots', async () => {
+  test('make a partial table of 24 filled slots', async () => {
     const table = await generated();
     expect(table.state).toBe('partial');
     expect(playersByTurn(table).flat()).toHaveLength(24);
   });
 
-  it('never play back to back', async () => {
+  test('never play back to back', async () => {
     expect(backToBack(await generated())).toEqual([]);
   });
 
-  it('have a spread of 0 in Statistics', async () => {
+  test('have a spread of 0 in Statistics', async () => {
     await generated();
     await openStatistics();
     expect(screen.getByLabelText('Spread 0')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { aTable, someMembers } from '../support/builders';
-import { dragSliderTo, openTable, spokenSlots } from '../support/turn-pager';
+import { openTable } from '../support/one-table';
+import { dragSliderTo, spokenSlots } from '../support/turn-pager';
 
-it('shows turn 15 of 20 when the slider is dragged to 15', async () => {
+test('shows turn 15 of 20 when the slider is dragged to 15', async () => {
   await openTable(aTable(someMembers(20).map(({ id }) => ({ drum: [id] }))));
 
   await dragSliderTo(15);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { aTable } from '../support/builders';
-import { restartApp, savedData } from '../support/launch-app';
+import { restartApp } from '../support/launch-app';
+import { openTable, savedTable } from '../support/one-table';
 import { press } from '../support/person';
-import { openTable, spokenSlots } from '../support/turn-pager';
+import { spokenSlots } from '../support/turn-pager';
 
 async function placeAoiBackToBack() {
   const table = aTable([{ drum: ['Aoi'] }, { drum: ['Ben'] }], { rules: { minRest: 1 } });
@@ -14,17 +15,17 @@ async function placeAoiBackToBack() {
 }
 
 describe('accepting the warning about back-to-back turns', () => {
-  it('saves the table as edited', async () => {
+  test('saves the table as edited', async () => {
     const phone = await placeAoiBackToBack();
-    expect((await savedData(phone)).tables[0].state).toBe('edited');
+    expect((await savedTable(phone)).state).toBe('edited');
   });
 
-  it('marks the slot, after a restart too', async () => {
+  test('marks the slot, after a restart too', async () => {
     await restartApp(await placeAoiBackToBack(), '/tables/table?turn=1');
     expect(spokenSlots()).toEqual(['Turn 2 of 2, drum, Aoi, Not enough rest']);
   });
 
-  it("marks the table's card", async () => {
+  test("marks the table's card", async () => {
     await restartApp(await placeAoiBackToBack());
     expect(screen.getByText('2 broken rules')).toBeOnTheScreen();
   });

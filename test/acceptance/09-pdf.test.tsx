@@ -1,15 +1,14 @@
-import { aMember, aTable } from '../support/builders';
-import { launchApp } from '../support/launch-app';
+import { aTable } from '../support/builders';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
 import { textOnPages } from '../support/sheet-text';
 
 test('Export PDF offers a PDF with all turns, roles and names', async () => {
-  const members = ['Aoi', 'Ben', 'Chie', 'Dai', 'Emi', 'Fumi'].map((name) => aMember(name));
   const table = aTable([
     { bell: ['Aoi'], drum: ['Ben'], largeDrum: ['Chie'] },
     { bell: ['Dai'], drum: ['Emi'], largeDrum: ['Fumi'] },
   ]);
-  const { phone } = await launchApp({ members, tables: [table], at: '/tables/table' });
+  const { phone } = await openTable(table);
 
   await press('Export PDF');
 

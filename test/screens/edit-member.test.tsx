@@ -112,14 +112,22 @@ describe('Delete', () => {
     expect((await savedData(phone)).members).toEqual([aoi, ben]);
   });
 
-  test('removes the member and closes the form, even with unsaved changes', async () => {
+  test('removes the member', async () => {
+    const phone = await openAoi();
+
+    await press('Delete this member');
+    await phone.answer('Delete');
+
+    expect((await savedData(phone)).members).toEqual([ben]);
+  });
+
+  test('closes the form, even with unsaved changes', async () => {
     const phone = await openAoi();
     await press('Bell');
 
     await press('Delete this member');
     await phone.answer('Delete');
 
-    expect((await savedData(phone)).members).toEqual([ben]);
     expect(screen).toHavePathname('/members');
   });
 

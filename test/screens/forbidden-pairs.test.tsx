@@ -39,6 +39,12 @@ test('deleting the only table with a pair says that the pair goes too', async ()
   expect(phone.alert.message).toContain('1 forbidden pair that no other table has');
 });
 
+test("a pair of whom one isn't taking part is said to be kept for later tables", async () => {
+  await startTable([aMember('Aoi'), aMember('Ben', { inactive: true })], [withPair]);
+  await press('Forbidden pairs');
+  expect(screen.getByText(/Kept for later tables/)).toBeOnTheScreen();
+});
+
 test("a pair with a deleted member isn't said to be kept for later tables", async () => {
   await launchApp({ members: [aMember('Aoi')], tables: [withPair], at: '/tables/Summer/rules' });
   await press('Forbidden pairs');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { pinSlot } from '../../src/domain/edits';
 import { aTable } from '../support/builders';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
-import { openTable } from '../support/turn-pager';
 
 const lineUps = ['Aoi', null, 'Aoi', null, null, null].map((id) => ({ largeDrum: [id] }));
 const withProof = (proof) => aTable(lineUps, { proof, rules: { minRest: 1 } });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { aMember, aTable } from '../support/builders';
 import { aTableFile, aTransferFile, LATER } from '../support/files';
 import { launchApp, savedData } from '../support/launch-app';
+import { openTable } from '../support/one-table';
 import { press, type, wait } from '../support/person';
-import { openTable } from '../support/turn-pager';
 
 const table = aTable([{ drum: ['Aoi'] }, { drum: ['Ben'] }]);
 const mended = { ...table, eventDate: '2026-08-01', updatedAt: LATER };

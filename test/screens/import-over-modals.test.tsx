@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { aTable } from '../support/builders';
 import { aTableFile } from '../support/files';
+import { openTable } from '../support/one-table';
 import { press, type, wait } from '../support/person';
-import { openTable } from '../support/turn-pager';
 
 const table = aTable([{ drum: ['Aoi'] }]);
 

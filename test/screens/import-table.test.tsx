@@ -119,6 +119,11 @@ describe('for a table that is already on the phone', () => {
     await tapFileOf(aTable([{ drum: ['Cho'] }]), { tables: [table], at: '/tables/table?turn=1' });
     await press('Replace');
     expect(await screen.findByLabelText(/^Turn 1 of 1, drum, .*Cho/)).toBeOnTheScreen();
+  });
+
+  test("replacing the table that is open doesn't open it a second time", async () => {
+    await tapFileOf(mended, { tables: [table], at: '/tables/table?turn=1' });
+    await press('Replace');
     await goBack();
     expect(screen).toHavePathname('/');
   });

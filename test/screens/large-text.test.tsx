@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { TEXT_SCALE, TYPE } from '../../src/ui/theme';
 import { aTable } from '../support/builders';
 import { setTextSize } from '../support/display';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
-import { openTable } from '../support/turn-pager';
 
 const table = aTable([{ drum: ['Aoi'] }, { drum: [null] }]);
 

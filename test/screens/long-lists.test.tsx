@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
 import { aTable, someMembers } from '../support/builders';
 import { launchApp } from '../support/launch-app';
+import { openTable } from '../support/one-table';
 import { press, type } from '../support/person';
 import { previewList } from '../support/roster-screen';
 import { countRows, rowsDrawnBy } from '../support/rows';
-import { openTable } from '../support/turn-pager';
 
 const MEMBER = /^M\d+(, |$)/;
 const CARD = /^Day \d+, /;
@@ -16,8 +17,9 @@ const table = aTable(lineUps, { members });
 const days = (count: number) =>
   Array.from({ length: count }, (_, i) => aTable(lineUps, { title: `Day ${i + 1}` }));
 
-/** Ten rows are in view, and a list draws up to two screens ahead. */
-async function expectOnlyRowsNearView(label: RegExp) {
+/** A list opens with a first batch. Ten rows are in view, and it then draws up to two screens ahead. */
+async function expectOnlyRowsNearView(label: RegExp, mostAtFirst = 14) {
+  expect(screen.getAllByLabelText(label).length).toBeLessThanOrEqual(mostAtFirst);
   const drawn = await countRows(label);
   expect(drawn).toBeGreaterThanOrEqual(10);
   expect(drawn).toBeLessThanOrEqual(35);
@@ -33,17 +35,26 @@ test('400 members are drawn only near the view', async () => {
   await expectOnlyRowsNearView(MEMBER);
 });
 
-test.each(['statistics', 'overview'])(
-  'the %s of 400 are drawn only near the view',
-  async (path) => {
-    await openTable(table, `/${path}`);
-    await expectOnlyRowsNearView(MEMBER);
-  },
-);
+test('the statistics of 400 are drawn only near the view', async () => {
+  await openTable(table, '/statistics');
+  await expectOnlyRowsNearView(MEMBER);
+});
+
+test('the whole table of 400 is drawn only near the view', async () => {
+  await openTable(table, '/overview');
+  // Its first batch fills the window, which in Jest is 28 rows high.
+  await expectOnlyRowsNearView(MEMBER, 28);
+});
 
 test("the picker's 400 candidates are drawn only near the view", async () => {
   await openTable(table, '/edit');
   await press('Turn 1 of 3, drum, M01');
+  await expectOnlyRowsNearView(MEMBER);
+});
+
+test('400 members to choose from are drawn only near the view', async () => {
+  await launchApp({ at: '/tables/new', members });
+  await press('Members taking part');
   await expectOnlyRowsNearView(MEMBER);
 });
 

@@ -200,7 +200,7 @@ describe('a parent with an imported table', () => {
   });
 });
 
-test('an organiser can follow a member of her own table', async () => {
+test('an organiser can follow a member of their own table', async () => {
   await open();
   await pressSlowly('Follow a member', 'Chie');
   expect(screen.getByText('Chie is on next')).toBeOnTheScreen();

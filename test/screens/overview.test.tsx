@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { aMember, aTable } from '../support/builders';
-import { launchApp } from '../support/launch-app';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
 
 const members = [aMember('Aoi'), aMember('Ben')];
 
 const openOverview = (lineUps, rules = {}) =>
-  launchApp({
-    members,
-    tables: [aTable(lineUps, { members, rules })],
-    at: '/tables/table/overview',
-  });
+  openTable(aTable(lineUps, { members, rules }), '/overview');
 
 test("a member's line gives the role in each turn played", async () => {
   await openOverview([{ bell: ['Aoi'] }, { bell: ['Ben'] }, { drum: ['Aoi'] }]);

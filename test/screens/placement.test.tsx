@@ -3,13 +3,13 @@ import { labelTurn } from '../../src/domain/edits';
 import { aMember, aTable } from '../support/builders';
 import { launchApp } from '../support/launch-app';
 import { press } from '../support/person';
+import { nameOf } from '../support/screen-reader';
 
 const members = [aMember('Aoi'), aMember('Ben'), aMember('Chie')];
 const table = aTable([{ bell: ['Aoi'] }, { bell: ['Ben'] }, { drum: ['Aoi'] }], { members });
 const at = '/tables/table/placement';
 
-const shownTurns = () =>
-  screen.getAllByRole('button', { name: /^Turn \d+,/ }).map((row) => row.props.accessibilityLabel);
+const shownTurns = () => screen.getAllByRole('button', { name: /^Turn \d+,/ }).map(nameOf);
 
 test('picking a member lists their turns and roles', async () => {
   await launchApp({ members, tables: [table], at });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { labelTurn, pinSlot } from '../../src/domain/edits';
 import { aMember, aTable, someMembers } from '../support/builders';
-import { launchApp, savedData } from '../support/launch-app';
+import { launchApp } from '../support/launch-app';
+import { savedTable } from '../support/one-table';
 import { doublePress, press, type } from '../support/person';
 import { playersByTurn, setSteppers } from '../support/rule-setup';
 
@@ -10,8 +11,6 @@ const [aoi, ben] = [aMember('Aoi'), aMember('Ben')];
 /** Aoi plays both turns, which the assigner would never choose. */
 const lopsided = aTable([{ drum: ['Aoi'] }, { drum: ['Aoi'] }], { members: [aoi, ben] });
 const pinned = pinSlot(lopsided, { turn: 1, slot: 0 });
-
-const saved = async (phone) => (await savedData(phone)).tables[0];
 
 async function openMenu(table = lopsided, members = [aoi, ben]) {
   const { phone } = await launchApp({ members, tables: [table], at: `/tables/${table.id}` });
@@ -22,7 +21,7 @@ async function openMenu(table = lopsided, members = [aoi, ben]) {
 async function regenerate(phone) {
   await press('Regenerate');
   await phone.answer('Regenerate');
-  return playersByTurn(await saved(phone));
+  return playersByTurn(await savedTable(phone));
 }
 
 describe('Regenerate', () => {
@@ -30,7 +29,7 @@ describe('Regenerate', () => {
     const phone = await openMenu();
     await press('Regenerate');
     await phone.answer('Cancel');
-    expect(await saved(phone)).toEqual(lopsided);
+    expect(await savedTable(phone)).toEqual(lopsided);
   });
 
   test('asks once after a double tap', async () => {
@@ -47,7 +46,7 @@ describe('Regenerate', () => {
     const phone = await openMenu();
     await regenerate(phone);
     await press('Undo');
-    expect((await saved(phone)).turns).toEqual(lopsided.turns);
+    expect((await savedTable(phone)).turns).toEqual(lopsided.turns);
   });
 
   test('gives another table each time', async () => {
@@ -99,7 +98,7 @@ describe('reopened rules', () => {
     await type('Title', ' Autumn festival ');
     await press('Save');
     const updatedAt = phone.clock.toISOString();
-    expect(await saved(phone)).toEqual({ ...lopsided, title: 'Autumn festival', updatedAt });
+    expect(await savedTable(phone)).toEqual({ ...lopsided, title: 'Autumn festival', updatedAt });
   });
 
   test('save a start time without touching the turns', async () => {
@@ -108,7 +107,10 @@ describe('reopened rules', () => {
     await press('Start time');
     await phone.pickDate(new Date('2026-07-18T18:00:00+09:00'));
     await press('Save');
-    expect(await saved(phone)).toMatchObject({ timing: { start: '18:00' }, turns: lopsided.turns });
+    expect(await savedTable(phone)).toMatchObject({
+      timing: { start: '18:00' },
+      turns: lopsided.turns,
+    });
   });
 
   test('go back only once after a double tap on Save', async () => {
@@ -118,10 +120,16 @@ describe('reopened rules', () => {
     expect(screen).toHavePathname('/tables/table');
   });
 
-  test('regenerate when a rule has changed, and return to the table', async () => {
+  test('regenerate when a rule has changed', async () => {
     const phone = await reopen();
     await setSteppers({ 'Number of turns': 4 });
     expect(await regenerate(phone)).toHaveLength(4);
+  });
+
+  test('return to the table once it is regenerated', async () => {
+    const phone = await reopen();
+    await setSteppers({ 'Number of turns': 4 });
+    await regenerate(phone);
     expect(screen).toHavePathname('/tables/table');
   });
 
@@ -140,7 +148,7 @@ describe('reopened rules', () => {
     await press('Aoi');
     await press('Done');
     await press('Save');
-    expect(await saved(phone)).toEqual(lopsided);
+    expect(await savedTable(phone)).toEqual(lopsided);
   });
 
   test('say beforehand which places go with the turns that are taken away', async () => {

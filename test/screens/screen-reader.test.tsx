@@ -1,41 +1,41 @@
 import { screen } from '@testing-library/react-native';
 import { aMember } from '../support/builders';
 import { launchApp } from '../support/launch-app';
-import { dictate, doubleTap, swipe } from '../support/screen-reader';
+import { activate, dictate, swipe } from '../support/screen-reader';
 import { pageSettles } from '../support/turn-pager';
 
 async function addBellPlayer(name: string) {
-  await doubleTap('Add');
+  await activate('Add');
   await dictate('Name', name);
-  await doubleTap('E3');
-  await doubleTap('Bell');
-  await doubleTap('Save');
+  await activate('E3');
+  await activate('Bell');
+  await activate('Save');
 }
 
 async function generateForOneBell() {
-  await doubleTap('New table');
+  await activate('New table');
   for (const role of ['Bell', 'Drum', 'Drum', 'Large drum']) await swipe('down', role);
-  await doubleTap('Generate');
+  await activate('Generate');
   await dictate('Title', 'Festival eve');
-  await doubleTap('Generate');
+  await activate('Generate');
 }
 
 test('the whole job is done by screen-reader actions, and each step is announced', async () => {
   const { phone } = await launchApp();
 
-  await doubleTap('Members');
+  await activate('Members');
   await addBellPlayer('Aoi');
   await addBellPlayer('Ben');
-  await doubleTap('Tables');
+  await activate('Tables');
   await generateForOneBell();
   await swipe('up', 'Turn');
   await pageSettles();
-  await doubleTap(/^Turn 2 of 20, bell/);
-  await doubleTap(/, 10 turns, Not enough rest$/);
+  await activate(/^Turn 2 of 20, bell/);
+  await activate(/, 10 turns, Not enough rest$/);
   await phone.answer('Change anyway');
-  await doubleTap('Done');
-  await doubleTap('Share');
-  await doubleTap('The whole table as text');
+  await activate('Done');
+  await activate('Share');
+  await activate('The whole table as text');
 
   expect(phone.sharedTexts).toEqual([expect.stringContaining('Festival eve')]);
   expect(phone.announcements.slice(-3)).toEqual([
@@ -47,10 +47,10 @@ test('the whole job is done by screen-reader actions, and each step is announced
 
 test('a second Save that fails in the same way is announced too', async () => {
   const { phone } = await launchApp({ at: '/members/new' });
-  await doubleTap('Save');
+  await activate('Save');
   phone.announcements.length = 0;
 
-  await doubleTap('Save');
+  await activate('Save');
 
   expect(phone.announcements).toContain('Not saved yet. Check: Name, Grade, Roles');
 });

@@ -1,19 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { aMember, aTable } from '../support/builders';
-import { launchApp } from '../support/launch-app';
+import { aTable } from '../support/builders';
+import { openTable } from '../support/one-table';
 import { doublePress, press, tap, TWO_FRAMES, wait } from '../support/person';
 
 const ONE_TAP_WAYS = ['PDF to print', 'The whole table as text', 'Table file', 'CSV'];
 const PAIRS = [['Aoi', 'Ben']];
 
 async function openShare(rules = {}) {
-  const members = [aMember('Aoi'), aMember('Ben')];
   const table = aTable([{ drum: ['Aoi'] }, { drum: ['Ben'] }], {
     id: 'eve',
     title: '7/17 宵宮',
     rules,
   });
-  const { phone } = await launchApp({ members, tables: [table], at: '/tables/eve/share' });
+  const { phone } = await openTable(table, '/share');
   return phone;
 }
 

@@ -3,7 +3,7 @@ import { aTable } from '../support/builders';
 import { aTableFile, aTransferFile } from '../support/files';
 import { launchApp } from '../support/launch-app';
 import { tap, wait } from '../support/person';
-import { slowDown } from '../support/rule-setup';
+import { slowDown } from '../support/test-phone';
 
 const tables = ['Day 1', 'Day 2', 'Day 3'].map((title) => aTable([{ drum: ['Aoi'] }], { title }));
 

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { someMembers } from '../support/builders';
 import { savedData } from '../support/launch-app';
 import { tap, wait } from '../support/person';
-import { generate, slowDown, startTable } from '../support/rule-setup';
+import { generate, startTable } from '../support/rule-setup';
+import { slowDown } from '../support/test-phone';
 
 async function startSlowSearch() {
   const phone = await startTable(someMembers(30));

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import type { RuleSet } from '../../src/domain/table';
 import { aMember, aTable } from '../support/builders';
-import { launchApp, savedData } from '../support/launch-app';
+import { launchApp } from '../support/launch-app';
+import { savedLineUps, savedTable } from '../support/one-table';
 import { performAction, press } from '../support/person';
 import { listedChanges } from '../support/replanning';
-import { savedLineUps } from '../support/turn-pager';
 
 const aoi = aMember('Aoi', { roles: ['bell'] });
 const ben = aMember('Ben', { roles: ['drum'] });
@@ -38,7 +38,7 @@ test("a member who wasn't in the table joins it, away until that turn", async ()
   const phone = await open();
   await press('Ben');
   await press('Approve');
-  const [{ rules }] = (await savedData(phone)).tables;
+  const { rules } = await savedTable(phone);
   expect(rules).toMatchObject({ memberIds: ['Aoi', 'Ben'], absences: [benAway(0, 0)] });
 });
 

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pinSlot } from '../../src/domain/edits';
 import { aMember, aTable } from '../support/builders';
 import { launchApp, savedData } from '../support/launch-app';
+import { savedLineUps } from '../support/one-table';
 import { doublePress, goBack, performAction, press } from '../support/person';
 import { listedChanges } from '../support/replanning';
-import { savedLineUps } from '../support/turn-pager';
 
 // Only Ben can take over Aoi's drum, and only Dai can take over Chie's bell.
 const members = [

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { clearSlot } from '../../src/domain/edits';
 import { toBalancedTable } from '../../src/domain/fair-share';
 import { aMember, aTable } from '../support/builders';
-import { launchApp } from '../support/launch-app';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
 
 const members = [
@@ -16,8 +16,7 @@ const lineUps = ['Ben', 'Chie', 'Ben', 'Chie'].map((name) => ({
 }));
 const proven = aTable(lineUps, { members, proof: { fullest: true, fairest: true } });
 
-const openStatistics = (table) =>
-  launchApp({ members, tables: [table], at: '/tables/table/statistics' });
+const openStatistics = (table) => openTable(table, '/statistics');
 const row = (name) => screen.getByRole('button', { name: new RegExp(`^${name},`) });
 
 test('a row gives the total, each role, the rests and the deviation', async () => {

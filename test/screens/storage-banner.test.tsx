@@ -25,9 +25,13 @@ async function launchWithoutSaturday() {
 }
 
 describe('after a failed write', () => {
-  test('the banner shows, and the change stays on screen', async () => {
+  test('the banner shows', async () => {
     await chooseDarkWhileStorageFails();
     expect(screen.getByText(NOT_SAVED)).toBeOnTheScreen();
+  });
+
+  test('the change stays on screen', async () => {
+    await chooseDarkWhileStorageFails();
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 

@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { labelTurn, pinSlot } from '../../src/domain/edits';
 import { aMember, aTable, someMembers } from '../support/builders';
 import { launchApp } from '../support/launch-app';
+import { openTable } from '../support/one-table';
 import { press } from '../support/person';
-import { openTable, spokenSlots } from '../support/turn-pager';
+import { spokenSlots } from '../support/turn-pager';
 
 const twoTurns = [{ drum: ['Aoi'] }, { drum: ['Ben'] }];
 
 describe("a turn's page", () => {
-  it('shows every slot by role, with gaps and pins', async () => {
+  test('shows every slot by role, with gaps and pins', async () => {
     const table = aTable([{ bell: ['Aoi', null], largeDrum: ['Ben'] }]);
     await openTable(pinSlot(table, { turn: 0, slot: 2 }));
     expect(spokenSlots()).toEqual([
@@ -18,13 +19,13 @@ describe("a turn's page", () => {
     ]);
   });
 
-  it('shows the time and the place', async () => {
+  test('shows the time and the place', async () => {
     const timed = aTable(twoTurns, { timing: { start: '18:00', minutesPerTurn: 10 } });
     await openTable(labelTurn(timed, 1, '神社前'), '?turn=1');
     expect(screen.getByText('18:10 神社前')).toBeOnTheScreen();
   });
 
-  it('lists those who are away apart from those who rest', async () => {
+  test('lists those who are away apart from those who rest', async () => {
     const members = ['Aoi', 'Ben', 'Chie'].map((name) => aMember(name));
     const absences = [{ memberId: 'Chie', from: 0, to: 0 }];
     await openTable(aTable(twoTurns, { members, rules: { absences } }));
@@ -32,24 +33,24 @@ describe("a turn's page", () => {
     expect(screen.getByLabelText('Away, 1 member, Chie')).toBeOnTheScreen();
   });
 
-  it('draws all of 400 resting members only when asked to', async () => {
+  test('draws all of 400 resting members only when asked to', async () => {
     await openTable(aTable([{ drum: ['M01'] }], { members: someMembers(401) }));
     expect(screen.queryByText('M99')).toBeNull();
     await press('Show all 400');
     expect(screen.getByText('M99')).toBeOnTheScreen();
   });
 
-  it('gives the reason for a violation on both the turn and the slot', async () => {
+  test('gives the reason for a violation on both the turn and the slot', async () => {
     await openTable(aTable([{ drum: ['Aoi'] }, { drum: ['Aoi'] }], { rules: { minRest: 1 } }));
     expect(screen.getAllByText('Not enough rest')).toHaveLength(2);
   });
 
-  it('marks someone who has left the member list', async () => {
+  test('marks someone who has left the member list', async () => {
     await launchApp({ tables: [aTable(twoTurns)], at: '/tables/table' });
     expect(screen.getByText('(removed) Aoi')).toBeOnTheScreen();
   });
 
-  it('is read out in Japanese', async () => {
+  test('is read out in Japanese', async () => {
     const tables = [aTable(twoTurns, { source: 'imported' })];
     await launchApp({ tables, settings: { language: 'ja' }, at: '/tables/table' });
     expect(screen.getByLabelText('全2番中1番、太鼓、Aoi')).toBeOnTheScreen();
@@ -57,7 +58,7 @@ describe("a turn's page", () => {
 });
 
 describe('above the pages', () => {
-  it.each([
+  test.each([
     ['Imported', { source: 'imported' }],
     ['Edited', { state: 'edited' }],
   ])('a table is marked as %s', async (mark, changes) => {
@@ -65,19 +66,19 @@ describe('above the pages', () => {
     expect(screen.getByText(mark)).toBeOnTheScreen();
   });
 
-  it('the turns that break a rule are named', async () => {
+  test('the turns that break a rule are named', async () => {
     await openTable(aTable([...twoTurns, { drum: ['Ben'] }], { rules: { minRest: 1 } }));
     expect(screen.getByText('Rules broken in turns 2–3')).toBeOnTheScreen();
   });
 
-  it.each(['', '/edit'])('a gap is pointed out at /tables/id%s', async (path) => {
+  test.each(['', '/edit'])('a gap is pointed out at /tables/id%s', async (path) => {
     await openTable(aTable([{ drum: ['Aoi'] }, { drum: [null] }]), path);
     expect(screen.getByRole('button', { name: /^1 empty slot/ })).toBeOnTheScreen();
   });
 });
 
 describe("a table's actions", () => {
-  it.each([
+  test.each([
     [['Edit'], 'edit?turn=1'],
     [['Share'], 'share'],
     [['Now and next'], 'now'],
@@ -93,7 +94,7 @@ describe("a table's actions", () => {
     expect(screen).toHavePathnameWithParams(`/tables/table/${path}`);
   });
 
-  it('Export PDF offers one PDF', async () => {
+  test('Export PDF offers one PDF', async () => {
     const { phone } = await openTable(aTable(twoTurns));
     await press('Export PDF');
     expect(phone.sharedPdfs).toHaveLength(1);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { pinSlot } from '../../src/domain/edits';
 import { MAX_SLOTS_PER_TURN } from '../../src/domain/limits';
 import { aMember, aTable, someMembers } from '../support/builders';
-import { savedData } from '../support/launch-app';
+import { openTable, savedLineUps, savedTable } from '../support/one-table';
 import { doublePress, performAction, press, type } from '../support/person';
-import { openTable, pageSettles, savedLineUps, spokenSlots } from '../support/turn-pager';
+import { pageSettles, spokenSlots } from '../support/turn-pager';
 
 const lineUps = [{ drum: ['Aoi'] }, { drum: ['Ben'] }, { drum: ['Chie'] }];
 const table = aTable(lineUps);
@@ -16,12 +16,12 @@ async function edit(startingTable, ...buttons) {
   return phone;
 }
 
-it('clears a slot', async () => {
+test('clears a slot', async () => {
   const phone = await edit(table, AOIS_SLOT, 'Clear slot');
   expect(await savedLineUps(phone)).toEqual([[null], ['Ben'], ['Chie']]);
 });
 
-it('lets a screen reader step to a gap and fill it', async () => {
+test('lets a screen reader step to a gap and fill it', async () => {
   const phone = await edit(aTable([{ drum: ['Aoi'] }, { drum: [null] }]));
   await performAction('Turn', 'increment');
   await pageSettles();
@@ -31,22 +31,22 @@ it('lets a screen reader step to a gap and fill it', async () => {
 });
 
 describe('an extra slot', () => {
-  it('opens the picker as soon as it is added', async () => {
+  test('opens the picker as soon as it is added', async () => {
     await edit(table, 'Add a slot: Bell', 'Chie, 1 turn');
     expect(spokenSlots()).toEqual(['Turn 1 of 3, bell, Chie', 'Turn 1 of 3, drum, Aoi']);
   });
 
-  it('can be removed again', async () => {
+  test('can be removed again', async () => {
     await edit(table, 'Add a slot: Drum', 'Remove slot');
     expect(spokenSlots()).toEqual(['Turn 1 of 3, drum, Aoi']);
   });
 
-  it('is the only kind that offers removal', async () => {
+  test('is the only kind that offers removal', async () => {
     await edit(table, AOIS_SLOT);
     expect(screen.queryByRole('button', { name: 'Remove slot' })).toBeNull();
   });
 
-  it('is not offered in a turn that is full', async () => {
+  test('is not offered in a turn that is full', async () => {
     await edit(aTable([{ bell: someMembers(MAX_SLOTS_PER_TURN).map(({ id }) => id) }]));
     expect(screen.queryByText('Add a slot')).toBeNull();
   });
@@ -55,22 +55,22 @@ describe('an extra slot', () => {
 describe('a pin', () => {
   const pinned = pinSlot(table, { turn: 0, slot: 0 });
 
-  it('is put on from the slot', async () => {
+  test('is put on from the slot', async () => {
     await edit(table, AOIS_SLOT, 'Pin');
     expect(spokenSlots()).toEqual(['Turn 1 of 3, drum, Aoi, Pinned']);
   });
 
-  it('is taken off from the slot, with no question', async () => {
+  test('is taken off from the slot, with no question', async () => {
     await edit(pinned, AOIS_SLOT, 'Unpin');
     expect(spokenSlots()).toEqual(['Turn 1 of 3, drum, Aoi']);
   });
 
-  it('brings a warning before its member is replaced', async () => {
+  test('brings a warning before its member is replaced', async () => {
     const phone = await edit(pinned, AOIS_SLOT, 'Ben, 1 turn');
     expect(phone.alert?.message).toBe('Aoi will be unpinned from turn 1');
   });
 
-  it('holds an override through Regenerate', async () => {
+  test('holds an override through Regenerate', async () => {
     const members = [aMember('Aoi', { roles: ['bell'] }), aMember('Ben'), aMember('Chie')];
     const phone = await edit(aTable(lineUps, { members }), AOIS_SLOT, 'Pin', 'Done');
     await press('More');
@@ -81,32 +81,32 @@ describe('a pin', () => {
 });
 
 describe('swapping between turns', () => {
-  it('moves both members with one choice', async () => {
+  test('moves both members with one choice', async () => {
     const phone = await edit(table, AOIS_SLOT, 'Swap turns', 'Chie, Turn 3, Drum');
     expect(await savedLineUps(phone)).toEqual([['Chie'], ['Ben'], ['Aoi']]);
   });
 
-  it('is one step to undo, even after a double tap', async () => {
+  test('is one step to undo, even after a double tap', async () => {
     const phone = await edit(table, AOIS_SLOT, 'Swap turns');
     await doublePress('Chie, Turn 3, Drum');
     await press('Undo');
     expect(await savedLineUps(phone)).toEqual([['Aoi'], ['Ben'], ['Chie']]);
   });
 
-  it("narrows the choice to one member's slots", async () => {
+  test("narrows the choice to one member's slots", async () => {
     await edit(table, AOIS_SLOT, 'Swap turns');
     await type('Search by name', 'ben');
     expect(screen.getByRole('button', { name: /, Turn \d, Drum/ })).toHaveTextContent(/Ben/);
   });
 
-  it('offers to clear a search that finds nobody', async () => {
+  test('offers to clear a search that finds nobody', async () => {
     await edit(table, AOIS_SLOT, 'Swap turns');
     await type('Search by name', 'Zen');
     await press('Clear filters');
     expect(screen.getAllByRole('button', { name: /, Turn \d, Drum/ })).toHaveLength(2);
   });
 
-  it('warns for both members', async () => {
+  test('warns for both members', async () => {
     const absences = [
       { memberId: 'Aoi', from: 2, to: 2 },
       { memberId: 'Chie', from: 0, to: 0 },
@@ -121,21 +121,21 @@ describe('swapping between turns', () => {
 describe("a turn's place", () => {
   const FIELD = 'Place or short note';
 
-  it('is saved with the turn', async () => {
+  test('is saved with the turn', async () => {
     const phone = await edit(table, 'Add a place');
     await type(FIELD, '神社前');
     await press('Save');
-    expect((await savedData(phone)).tables[0].turns[0].label).toBe('神社前');
+    expect((await savedTable(phone)).turns[0].label).toBe('神社前');
   });
 
-  it('is refused when it is too long', async () => {
+  test('is refused when it is too long', async () => {
     await edit(table, 'Add a place');
     await type(FIELD, 'あ'.repeat(21));
     expect(screen.getByText('Use 20 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  it('is not thrown away without a question', async () => {
+  test('is not thrown away without a question', async () => {
     const phone = await edit(table, 'Add a place');
     await type(FIELD, '神社前');
     await press('Close');

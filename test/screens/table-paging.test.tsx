@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { labelTurn } from '../../src/domain/edits';
 import { aTable, someMembers } from '../support/builders';
+import { openTable } from '../support/one-table';
 import { performAction, press } from '../support/person';
-import { dragPageBy, openTable, pageSettles, spokenSlots } from '../support/turn-pager';
+import { dragPageBy, pageSettles, spokenSlots } from '../support/turn-pager';
 
 const withTurns = (count: number, changes = {}) =>
   aTable(
@@ -12,13 +13,13 @@ const withTurns = (count: number, changes = {}) =>
   );
 
 describe('moving between turns', () => {
-  it('follows a slow drag across the page', async () => {
+  test('follows a slow drag across the page', async () => {
     await openTable(withTurns(5));
     await dragPageBy(-500);
     expect(screen.getByText('Turn 2 / 5')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['a gentle flick to the left', -60, -500, 'Turn 4 / 5'],
     ['a gentle flick to the right', 60, 500, 'Turn 2 / 5'],
     ['a long, hard flick', -600, -6000, 'Turn 4 / 5'],
@@ -28,25 +29,25 @@ describe('moving between turns', () => {
     expect(screen.getByText(position)).toBeOnTheScreen();
   });
 
-  it('stays after a drag that is flicked back', async () => {
+  test('stays after a drag that is flicked back', async () => {
     await openTable(withTurns(5), '?turn=2');
     await dragPageBy(-100, 500);
     expect(screen.getByText('Turn 3 / 5')).toBeOnTheScreen();
   });
 
-  it('follows a hard flick onto the first turn', async () => {
+  test('follows a hard flick onto the first turn', async () => {
     await openTable(withTurns(5), '?turn=1');
     await dragPageBy(700, 6000);
     expect(screen.getByText('Turn 1 / 5')).toBeOnTheScreen();
   });
 
-  it('stays after a drag that barely moves', async () => {
+  test('stays after a drag that barely moves', async () => {
     await openTable(withTurns(5));
     await dragPageBy(-30);
     expect(screen.getByText('Turn 1 / 5')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Next turn', 'Turn 4 of 5, drum, M04'],
     ['Previous turn', 'Turn 2 of 5, drum, M02'],
   ])('follows the "%s" button', async (button, slot) => {
@@ -56,20 +57,20 @@ describe('moving between turns', () => {
     expect(spokenSlots()).toEqual([slot]);
   });
 
-  it("steps by one for a screen reader's swipe", async () => {
+  test("steps by one for a screen reader's swipe", async () => {
     await openTable(withTurns(60));
     await performAction('Turn', 'increment');
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Turn 2 of 60' });
   });
 
-  it('stops at the last turn', async () => {
+  test('stops at the last turn', async () => {
     await openTable(withTurns(5), '?turn=4');
     await performAction('Turn', 'increment');
     expect(screen.getByText('Turn 5 / 5')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next turn' })).toBeDisabled();
   });
 
-  it('announces the new turn once, with its time and place', async () => {
+  test('announces the new turn once, with its time and place', async () => {
     const timed = withTurns(5, { timing: { start: '18:00', minutesPerTurn: 15 } });
     const { phone } = await openTable(labelTurn(timed, 1, '神社前'));
     await press('Next turn');
@@ -77,13 +78,13 @@ describe('moving between turns', () => {
     expect(phone.announcements).toEqual(['Turn 2 of 5, 18:15 神社前']);
   });
 
-  it('has no slider when there is one turn', async () => {
+  test('has no slider when there is one turn', async () => {
     await openTable(withTurns(1));
     expect(spokenSlots()).toEqual(['Turn 1 of 1, drum, M01']);
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
-  it('draws only the page in view and its neighbours', async () => {
+  test('draws only the page in view and its neighbours', async () => {
     await openTable(withTurns(60), '?turn=30');
     await pageSettles();
     expect(screen.getAllByLabelText(/ of 60, /, { includeHiddenElements: true })).toHaveLength(3);
@@ -91,7 +92,7 @@ describe('moving between turns', () => {
 });
 
 describe('the turn that a table opens at', () => {
-  it.each([
+  test.each([
     ['3', 'Turn 4 / 5'],
     ['99', 'Turn 5 / 5'],
     ['-1', 'Turn 1 / 5'],
@@ -102,7 +103,7 @@ describe('the turn that a table opens at', () => {
     expect(screen.getByText(position)).toBeOnTheScreen();
   });
 
-  it('can be asked for again after paging away from it', async () => {
+  test('can be asked for again after paging away from it', async () => {
     await openTable(withTurns(5), '?turn=2');
     await press('Next turn');
     await press('Share');
@@ -111,7 +112,7 @@ describe('the turn that a table opens at', () => {
     expect(spokenSlots()).toEqual(['Turn 3 of 5, drum, M03']);
   });
 
-  it('carries over into Edit and back out of it', async () => {
+  test('carries over into Edit and back out of it', async () => {
     await openTable(withTurns(5), '?turn=2');
     await press('Edit');
     await press('Next turn');

@@ -31,14 +31,9 @@ export async function launchApp({ at = '/', phone = createTestPhone(), ...data }
   return { phone };
 }
 
-/** Leaves the app and swipes it away. */
-export async function closeApp(phone: TestPhone) {
-  await phone.leaveForeground();
-  await cleanupAsync();
-}
-
+/** Leaves the app, swipes it away and starts it again. */
 export async function restartApp(phone: TestPhone, at?: string) {
-  await closeApp(phone);
+  await phone.leaveForeground();
   await launchApp({ phone, at });
 }
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { nameOf } from './screen-reader';
 
 /** The changes on the screen, as a screen reader says them. */
 export function listedChanges(): string[] {
-  return screen.queryAllByLabelText(/ → /).map(({ props }) => props['aria-label']);
+  return screen.queryAllByLabelText(/ → /).map(nameOf);
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Member } from '../../src/domain/member';
 import type { RotationTable } from '../../src/domain/table';
 import { launchApp, savedData } from './launch-app';
-import { press, type, wait } from './person';
+import { performAction, press, type } from './person';
 import type { TestPhone } from './test-phone';
 
 /** Opens Rule setup for a new table, and gives it a title. */
@@ -17,10 +17,8 @@ export async function setSteppers(values: Record<string, number>) {
   for (const [label, wanted] of Object.entries(values)) {
     const stepper = screen.getByLabelText(label);
     const distance = wanted - Number(stepper.props.accessibilityValue.text);
-    const nativeEvent = { actionName: distance > 0 ? 'increment' : 'decrement' };
     for (let step = 0; step < Math.abs(distance); step++) {
-      fireEvent(stepper, 'accessibilityAction', { nativeEvent });
-      await wait();
+      await performAction(label, distance > 0 ? 'increment' : 'decrement');
     }
   }
 }
@@ -54,10 +52,4 @@ export async function openStatistics() {
   await press('Done');
   await press('More');
   await press('Statistics');
-}
-
-/** A second passes at each look at the clock, so a search pauses after its first step. */
-export function slowDown(phone: TestPhone) {
-  let time = phone.clock.getTime();
-  Object.defineProperty(phone, 'clock', { get: () => new Date((time += 1000)) });
 }

@@ -39,7 +39,8 @@ function swipeTo(name: string | RegExp): View {
   throw new Error(`A screen reader finds no "${name}", only: ${stops.map(nameOf).join(' | ')}`);
 }
 
-export async function doubleTap(name: string | RegExp) {
+/** A screen reader's double tap, which is one press. */
+export async function activate(name: string | RegExp) {
   fireEvent.press(swipeTo(name));
   await wait();
 }

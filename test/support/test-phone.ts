@@ -137,6 +137,12 @@ export function createTestPhone({ language = 'en', storage = createMemoryStorage
   return phone;
 }
 
+/** A second passes at each look at the clock, so long work pauses after its first step. */
+export function slowDown(phone: TestPhone) {
+  let time = phone.clock.getTime();
+  Object.defineProperty(phone, 'clock', { get: () => new Date((time += 1000)) });
+}
+
 function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return () => {
