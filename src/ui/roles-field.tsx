@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ROLES, type Role } from '../domain/roles';
+import { inRoleOrder, ROLES, type Role } from '../domain/roles';
 import { CheckMark } from './check-mark';
 import { Field, type FieldWords } from './field';
 import { Row } from './layout';
@@ -20,10 +20,8 @@ export function RolesField({ value, onChange, ...words }: Props) {
   const largeText = useLargeText();
 
   function toggle(toggled: Role) {
-    const chosen = new Set(value);
-    if (chosen.has(toggled)) chosen.delete(toggled);
-    else chosen.add(toggled);
-    onChange(ROLES.filter((role) => chosen.has(role)));
+    if (value.includes(toggled)) onChange(value.filter((role) => role !== toggled));
+    else onChange(inRoleOrder([...value, toggled]));
   }
 
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Member } from '../../domain/member';
-import { ROLES } from '../../domain/roles';
+import { inRoleOrder } from '../../domain/roles';
 import { Badge, RoleBadge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -17,7 +17,7 @@ export const MemberRow = memo(function MemberRow({ member }: { member: Member })
   const largeText = useLargeText();
   const { id, name, reading, inactive } = member;
   const grade = common.grades[member.grade];
-  const roles = ROLES.filter((role) => member.roles.includes(role));
+  const roles = inRoleOrder(member.roles);
   const facts = [name, grade, ...roles.map((role) => common.roles[role])];
 
   return (
