@@ -1,7 +1,7 @@
 // Prints what importing a file would bring in, or why it would be refused.
 import { readFile, stat } from 'node:fs/promises';
 import * as z from 'zod/mini';
-import { finish } from '../src/assigner/plan';
+import { finish } from '../src/domain/long-work';
 import { receivedTable } from '../src/domain/merge';
 import { defaultSettings } from '../src/domain/settings';
 import { SCHEMA_VERSION, type AppFile, type Refusal } from '../src/formats/files/app-file';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { generateTable } from '../src/assigner/generate';
-import { finish } from '../src/assigner/plan';
 import { replanTable } from '../src/assigner/replan';
 import { toReplanDraft, turnsAway, type Attendance } from '../src/domain/attendance';
 import { changesBetween } from '../src/domain/changes';
 import { addSlot, pinSlot, placeMember } from '../src/domain/edits';
 import { awayIds, placementsOf } from '../src/domain/line-up';
+import { finish } from '../src/domain/long-work';
 import { ROLES } from '../src/domain/roles';
 import type { RotationTable } from '../src/domain/table';
 import { violationsOf } from '../src/domain/violations';

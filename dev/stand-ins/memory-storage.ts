@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 /** Android writes a larger value without complaint, and then can't read it back. */
 const READ_LIMIT = 2 * MEGABYTE;
 
-export type StorageCall = Readonly<{ method: keyof KeyValueStorage; key: string }>;
+type StorageCall = Readonly<{ method: keyof KeyValueStorage; key: string }>;
 
 export type MemoryStorage = KeyValueStorage & {
   /** What is on the "disk". Pass it to a new storage to restart from there. */

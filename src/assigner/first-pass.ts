@@ -1,8 +1,8 @@
+import { finish } from '../domain/long-work';
 import { mayPlay } from '../domain/rules';
 import type { RotationTable } from '../domain/table';
 import { createBoard, hasRoom, type Board, type Musician, type Section } from './board';
 import type { Work } from './effort';
-import { finish } from './plan';
 import { tryToEnter } from './steps';
 import { toTable } from './to-table';
 

@@ -1,9 +1,9 @@
 import { bestFigures, compareFigures, figuresOf } from '../../test/support/brute-force';
 import { forTinyDrafts } from '../../test/support/tiny-groups';
+import { finish } from '../domain/long-work';
 import { violationsOf } from '../domain/violations';
 import { firstTable } from './first-pass';
 import { generateTable } from './generate';
-import { finish } from './plan';
 
 const generate = (draft, seed) => finish(generateTable(draft, seed)).table;
 const pinsOf = ({ turns }) => turns.map(({ slots }) => slots.filter((slot) => slot.pinned));

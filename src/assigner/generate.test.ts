@@ -2,9 +2,9 @@ import { figuresOf } from '../../test/support/brute-force';
 import { aMember, aTable, someMembers } from '../../test/support/builders';
 import { aDraft, membersWhoPlay } from '../../test/support/tiny-groups';
 import { talliesElsewhere, talliesOf, toBalancedTable } from '../domain/fair-share';
+import { finish } from '../domain/long-work';
 import { violationsOf } from '../domain/violations';
 import { generateTable } from './generate';
-import { finish } from './plan';
 
 const FIVE_SLOTS = { bell: 2, drum: 2, largeDrum: 1 };
 const SEEDS = Array.from({ length: 30 }, (_, seed) => seed);

@@ -3,10 +3,10 @@ import { aMember, aTable, someMembers } from '../../test/support/builders';
 import { aDraft, forTinyDrafts } from '../../test/support/tiny-groups';
 import { pinSlot } from '../domain/edits';
 import { placementsOf } from '../domain/line-up';
+import { finish } from '../domain/long-work';
 import { keepPinsFrom } from '../domain/pins';
 import { violationsOf } from '../domain/violations';
 import { firstTable } from './first-pass';
-import { finish } from './plan';
 import { replanTable } from './replan';
 
 const members = ['Aoi', 'Ben', 'Cho', 'Dai'].map((name) => aMember(name));

@@ -1,12 +1,12 @@
 import { figuresOf } from '../../test/support/brute-force';
 import { forTinyDrafts } from '../../test/support/tiny-groups';
+import { finish } from '../domain/long-work';
 import { ROLES } from '../domain/roles';
 import { sumOf } from '../domain/sum';
 import { createBoard } from './board';
 import { firstPass } from './first-pass';
 import { negotiate } from './moves/negotiation';
 import { shake } from './moves/shake';
-import { finish } from './plan';
 import { checkpoint, returnTo } from './steps';
 import { toTable } from './to-table';
 

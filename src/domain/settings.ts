@@ -2,7 +2,7 @@ export const THEMES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['ja', 'en'] as const;
 export const LIST_SORTS = ['dateNew', 'dateOld', 'title', 'updated'] as const;
 
-export type ThemeChoice = (typeof THEMES)[number];
+type ThemeChoice = (typeof THEMES)[number];
 export type Language = (typeof LANGUAGES)[number];
 export type ListSort = (typeof LIST_SORTS)[number];
 

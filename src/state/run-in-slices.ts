@@ -1,5 +1,4 @@
-/** Long work in small steps. Each step yields how far the work has come, from 0 to 1. */
-export type Steps<Result> = Iterator<number, Result>;
+import type { Steps } from '../domain/long-work';
 
 /** Leaves a few milliseconds of each frame for drawing and for taps. */
 const SLICE_MS = 12;

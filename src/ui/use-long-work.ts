@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
+import type { Steps } from '../domain/long-work';
 import { useApp } from '../state/app-context';
-import { runInSlices, type Steps } from '../state/run-in-slices';
+import { runInSlices } from '../state/run-in-slices';
 
 export type LongWork = {
   /** Null when it is cancelled, or when another run is under way. */

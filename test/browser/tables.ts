@@ -1,5 +1,5 @@
 import { generateTable } from '../../src/assigner/generate';
-import { finish } from '../../src/assigner/plan';
+import { finish } from '../../src/domain/long-work';
 import type { Member } from '../../src/domain/member';
 import type { RuleSet } from '../../src/domain/table';
 import { aTable } from '../support/builders';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { finish } from '../../src/assigner/plan';
+import { finish } from '../../src/domain/long-work';
 import { defaultSettings, THEMES } from '../../src/domain/settings';
 import { writeTableFile, writeTransferFile } from '../../src/formats/files/write-file';
 import { importTable, mergeTransfer, replaceWithTransfer } from '../../src/state/import-actions';

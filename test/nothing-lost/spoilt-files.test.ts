@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { finish } from '../../src/assigner/plan';
+import { finish } from '../../src/domain/long-work';
 import { defaultSettings } from '../../src/domain/settings';
 import { statisticsOf } from '../../src/domain/statistics';
 import type { RotationTable } from '../../src/domain/table';

@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
-import { finish } from '../../src/assigner/plan';
+import { finish } from '../../src/domain/long-work';
 import { writeTableFile, writeTransferFile } from '../../src/formats/files/write-file';
 import { readText, version1 } from '../support/files';
 import { storedData } from '../support/stored-data';

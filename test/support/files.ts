@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { finish } from '../../src/assigner/plan';
+import { finish } from '../../src/domain/long-work';
 import { defaultSettings } from '../../src/domain/settings';
 import { readAppFile } from '../../src/formats/files/read-file';
 import { bytesOf } from '../../src/formats/files/sizes';

@@ -1,9 +1,9 @@
 import { bestFigures, figuresOf } from '../../../test/support/brute-force';
 import { someMembers } from '../../../test/support/builders';
 import { aDraft, forTinyDrafts, membersWhoPlay } from '../../../test/support/tiny-groups';
+import { finish } from '../../domain/long-work';
 import { createBoard } from '../board';
 import { generateTable } from '../generate';
-import { finish } from '../plan';
 import { shuffled } from '../random';
 import { tryToEnter } from '../steps';
 import { toTable } from '../to-table';

@@ -1,7 +1,7 @@
 import { aTable } from '../../../test/support/builders';
 import { aDraft, membersWhoPlay } from '../../../test/support/tiny-groups';
+import { finish } from '../../domain/long-work';
 import { createBoard } from '../board';
-import { finish } from '../plan';
 import { enter } from '../steps';
 import { mixRoles } from './mix-roles';
 import { shortenWaits } from './shorten-waits';

@@ -1,6 +1,6 @@
 import { aMember, aTable, someMembers } from '../../../test/support/builders';
 import { aTableFile, aTransferFile, readText } from '../../../test/support/files';
-import { finish } from '../../assigner/plan';
+import { finish } from '../../domain/long-work';
 import { defaultSettings } from '../../domain/settings';
 import { BYTES_PER_STEP, readAppFile } from './read-file';
 import { bytesOf, MAX_FILE_BYTES } from './sizes';

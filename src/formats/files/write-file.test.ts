@@ -1,6 +1,6 @@
 import { aMember, aTable, someMembers } from '../../../test/support/builders';
 import { readText } from '../../../test/support/files';
-import { finish } from '../../assigner/plan';
+import { finish } from '../../domain/long-work';
 import { defaultSettings } from '../../domain/settings';
 import { writeTableFile, writeTransferFile } from './write-file';
 

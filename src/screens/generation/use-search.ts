@@ -1,5 +1,5 @@
+import type { Steps } from '../../domain/long-work';
 import { useApp } from '../../state/app-context';
-import type { Steps } from '../../state/run-in-slices';
 import { useLongWork, type LongWork } from '../../ui/use-long-work';
 
 export type Search = Omit<LongWork, 'run'> & {
