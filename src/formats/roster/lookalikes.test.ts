@@ -25,6 +25,16 @@ describe('a column that only looks useful is ignored', () => {
     expect(read(headings, row)).toEqual(['2? noGrade']);
   });
 
+  test('what to bring, even when the roles are missing', () => {
+    expect(read('氏名,学年,持ち物', '山田 太郎,小3,太鼓')).toEqual(['2? noRoles']);
+  });
+
+  test("a column about siblings, before the member's own reading", () => {
+    expect(read('氏名,学年,担当,兄弟,ふりがな', '山田 太郎,小3,鉦,あり,やまだ たろう')).toEqual([
+      TARO_READ,
+    ]);
+  });
+
   test("a name under the guardian's merged heading", () => {
     expect(
       read('保護者,,参加者,,', '氏名,電話,氏名,学年,担当', '山田 花子,090,山田 太郎,小3,鉦'),

@@ -59,13 +59,13 @@ const LOOSE: readonly (readonly [Field, RegExp])[] = [
 const OF_NO_USE: readonly (readonly [Field, RegExp])[] = [
   [
     'other',
-    /連絡先|電話|めーる|住所|備考|経験年|れべる|締め?切|ろーま字|phone($|n)|mail|(user|nick|school|team|file)name|^(notes?|memo|めも|comments?|remarks?)$/,
+    /連絡先|電話|めーる|住所|備考|経験年|れべる|締め?切|ろーま字|phone($|n)|mail|(user|nick|school|team|file)name|^(兄弟|きょうだい|notes?|memo|めも|comments?|remarks?)$/,
   ],
   [
     'otherPerson',
     /保護者|^親|父|母|世帯主|緊急|(記入|回答|申込|代表|担当)者|兄弟|きょうだい|guardian|parent|mother|father|emergency|contact/,
   ],
-  ['lookalike', /昨年|去年|前年|前回|^旧|入会時|できない|苦手|lastyear|previous|cannot/],
+  ['lookalike', /昨年|去年|前年|前回|^旧|入会時|できない|苦手|持ち物|lastyear|previous|cannot/],
 ];
 
 /** 氏名(保護者) is somebody else's name, but 学年(保護者は「大人」) only explains how to answer. */
