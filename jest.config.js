@@ -25,6 +25,8 @@ function phoneProject(platform) {
 module.exports = {
   // The first test of a file also compiles the whole app, which is slow with an empty cache.
   testTimeout: 180_000,
+  // Each file loads the app afresh, and a worker that is never restarted grows past 2 GB.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     { displayName: 'logic', testEnvironment: 'node', testMatch: ['<rootDir>/**/*.test.ts'] },
     phoneProject('ios'),
