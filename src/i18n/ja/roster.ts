@@ -29,7 +29,14 @@ export const roster: typeof en = {
     unreadable: 'ファイルを開けませんでした。端末に保存してから、もう一度選んでください。',
   },
 
-  steps: { ask: '要確認', add: '新規', update: '更新', unchanged: '変更なし', leftOut: '対象外' },
+  steps: {
+    ask: '要確認',
+    add: '新規',
+    update: '更新',
+    unchanged: '変更なし',
+    leftOut: '見出し・対象外',
+  },
+  rowLeftOut: '対象外',
   tally: (step, count) => `${step} ${count}件`,
   row: (row) => `${row}行目`,
   unnamed: '（名前なし）',

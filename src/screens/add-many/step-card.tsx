@@ -83,7 +83,7 @@ function LeftOutCard({ step, onChange }: Props) {
             {entry.source}
           </Text>
           <Text variant="caption" color="muted">
-            {t.roster.row(entry.row)} · {t.roster.steps.leftOut}
+            {t.roster.row(entry.row)} · {t.roster.rowLeftOut}
           </Text>
         </Column>
         <Button
