@@ -37,10 +37,9 @@ export function toPlayers(
   }
   for (const pair of rules.forbiddenPairs) {
     const [first, second] = pair.map((id) => players.get(id));
-    if (first && second) {
-      first.keptApartFrom.push(second);
-      second.keptApartFrom.push(first);
-    }
+    if (!first || !second || first === second || first.keptApartFrom.includes(second)) continue;
+    first.keptApartFrom.push(second);
+    second.keptApartFrom.push(first);
   }
   for (const { index, slots } of turns) {
     for (const { role, memberId } of slots) {
