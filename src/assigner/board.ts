@@ -1,43 +1,48 @@
 import { talliesElsewhere } from '../domain/fair-share';
 import { toPlayers, type Player } from '../domain/players';
 import { perRole, ROLES, type Role } from '../domain/roles';
-import type { RestRules } from '../domain/rules';
+import { mostTurns, type RestRules } from '../domain/rules';
 import { sumOf } from '../domain/sum';
 import type { RotationTable, Turn } from '../domain/table';
 import { unevennessOf, type Cost, type Totals } from './cost';
 import { seededRandom, type Random } from './random';
 
-/** The fewest changes with which a chain has come here so far: see moves/chain.ts. */
-export type Marked = { reachedWith: number };
-
 /** The slots of one role in one turn that are the assigner's to fill. */
 export type Section = {
+  /** Its place in `board.sections`. */
+  readonly index: number;
   readonly turn: number;
   readonly role: Role;
   readonly size: number;
   /** Someone fixed keeps the role from falling silent. */
   readonly hasFixedPlayer: boolean;
   readonly players: Musician[];
-} & Marked;
+};
 
 export type Musician = Player & {
+  /** Their place in `board.musicians`. */
+  readonly index: number;
   /** By turn. A fixed placement is in `roleIn` but not here, so rules see it and no move does. */
   readonly sectionIn: (Section | null)[];
   readonly timesOn: Record<Role, number>;
-  /** Both counts include the tables balanced with. */
+  /** This count and the next two include the tables balanced with. */
   played: number;
   readonly present: number;
+  /** Rest and absences keep `played` from going above this. */
+  readonly mostPlayed: number;
   /** In a re-plan, the row in the old table. */
   oldRoleIn: readonly (Role | null)[] | null;
   /** For a newcomer, what `played` should come to. */
   due: number;
-} & Marked;
+};
 
 /** One entry into or exit from a section. With the steps before it, it stands for a whole table. */
 export type Step = {
   readonly previous: Step | null;
+  /** How many steps lead here from the empty board. */
   readonly depth: number;
   readonly musician: Musician;
+  readonly action: 'enters' | 'leaves';
   readonly section: Section;
 };
 
@@ -54,7 +59,7 @@ export type Board = {
   readonly random: Random;
   readonly cost: Cost;
   readonly totals: Totals;
-  /** Off until the search is over, since it would bar the moves between equal tables. */
+  /** Off during the search, which has to move freely among tables that are as full and as fair. */
   countsSameness: boolean;
   lastStep: Step | null;
   /** Counts the work done. It stands in for the clock, so a seed gives one table on any device. */
@@ -63,39 +68,48 @@ export type Board = {
 
 function musiciansOf({ memberSnapshot, rules, turns }: RotationTable): Musician[] {
   const elsewhere = talliesElsewhere(rules.balanceWith);
-  return [...toPlayers(memberSnapshot, rules, turns).values()].map((player) => {
+  return [...toPlayers(memberSnapshot, rules, turns).values()].map((player, index) => {
     const { played = 0, present = 0 } = elsewhere.get(player.id) ?? {};
     const roles = player.roleIn.filter(Boolean);
     // Extended in place, since players refer to one another.
     return Object.assign(player, {
+      index,
       sectionIn: new Array<Section | null>(rules.turnCount).fill(null),
       timesOn: perRole((role) => roles.filter((other) => other === role).length),
       played: played + roles.length,
       present: present + rules.turnCount - player.awayIn.filter(Boolean).length,
+      mostPlayed: played + roles.length + mostTurns(player, rules),
       oldRoleIn: null,
       due: 0,
-      reachedWith: Infinity,
     });
   });
 }
 
-function sectionsOf({ index, slots }: Turn): Section[] {
-  return ROLES.map((role) => ({
-    turn: index,
-    role,
-    size: slots.filter((slot) => slot.role === role && slot.memberId === null).length,
-    hasFixedPlayer: slots.some((slot) => slot.role === role && slot.memberId !== null),
-    players: [],
-    reachedWith: Infinity,
-  }))
-    .filter((section) => section.size > 0)
-    .reverse();
+const SCARCEST_FIRST = [...ROLES].reverse();
+
+function sectionsByTurn(turns: readonly Turn[], fromTurn: number): Section[][] {
+  let index = 0;
+  return turns.map(({ index: turn, slots }) =>
+    SCARCEST_FIRST.flatMap((role) => {
+      const ofRole = slots.filter((slot) => slot.role === role);
+      const size = ofRole.filter((slot) => slot.memberId === null).length;
+      if (turn < fromTurn || size === 0) return [];
+      return {
+        index: index++,
+        turn,
+        role,
+        size,
+        hasFixedPlayer: size < ofRole.length,
+        players: [],
+      };
+    }),
+  );
 }
 
 /** Whoever is in `table` is fixed there. Its empty slots from `fromTurn` on are to be filled. */
 export function createBoard(table: RotationTable, seed: number, fromTurn = 0): Board {
   const musicians = musiciansOf(table);
-  const sectionsIn = table.turns.map((turn) => (turn.index < fromTurn ? [] : sectionsOf(turn)));
+  const sectionsIn = sectionsByTurn(table.turns, fromTurn);
   const sections = sectionsIn.flat();
   const totals = {
     present: sumOf(musicians, ({ present }) => present),

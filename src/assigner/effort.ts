@@ -3,7 +3,8 @@ import type { Board } from './board';
 /** Work that yields wherever it can be paused. */
 export type Work<Result = void> = Generator<void, Result>;
 
-// One unit of effort is about one question put to the rules.
+// One unit of effort takes about as long as one question put to the rules. The factors with which
+// other work is added to `board.effort` are rough: they set only the pace of slices and patience.
 const SLICE = 5_000;
 const LIMIT = 3_000_000;
 

@@ -1,39 +1,48 @@
 import { finish } from '../domain/long-work';
-import { mayPlay } from '../domain/rules';
+import { isInTurn, mayPlay } from '../domain/rules';
 import type { RotationTable } from '../domain/table';
 import { createBoard, hasRoom, type Board, type Musician, type Section } from './board';
 import type { Work } from './effort';
-import { tryToEnter } from './steps';
+import { shuffled } from './random';
+import { enter } from './steps';
 import { toTable } from './to-table';
 
-function lastTurnBefore({ roleIn }: Musician, turn: number): number {
-  let last = turn - 1;
-  while (last >= 0 && !roleIn[last]) last--;
-  return last;
+/** Whoever has played least for their time present, then least in this role, then comes first. */
+function nextPlayer(board: Board, queue: readonly Musician[], { turn, role }: Section) {
+  let next: Musician | undefined;
+  let leastLoad = Infinity;
+  let leastInRole = Infinity;
+  for (const musician of queue) {
+    const load = musician.played / musician.present;
+    const isAhead = load === leastLoad ? musician.timesOn[role] < leastInRole : load < leastLoad;
+    if (isAhead && mayPlay(musician, turn, role, board.rest)) {
+      next = musician;
+      leastLoad = load;
+      leastInRole = musician.timesOn[role];
+    }
+  }
+  return next;
 }
 
-/** First who has played least for their time present, then least in this role, then longest ago. */
-function rankCandidates(board: Board, { turn, role }: Section) {
-  return board.skilledIn[role]
-    .filter((musician) => mayPlay(musician, turn, role, board.rest))
-    .map((musician) => ({
-      musician,
-      load: musician.played / musician.present,
-      inRole: musician.timesOn[role],
-      last: lastTurnBefore(musician, turn),
-      lot: board.random(),
-    }))
-    .sort((a, b) => a.load - b.load || a.inRole - b.inRole || a.last - b.last || a.lot - b.lot);
+function fillSection(board: Board, queue: readonly Musician[], section: Section): void {
+  const skilled = queue.filter(({ canPlay }) => canPlay[section.role]);
+  while (hasRoom(section)) {
+    const musician = nextPlayer(board, skilled, section);
+    if (!musician) break;
+    enter(board, musician, section);
+  }
+  board.effort += queue.length;
 }
 
 /** Fills the table turn by turn, scarcest role first, and never looks back. */
 export function* firstPass(board: Board): Work {
-  for (const section of board.sections) {
-    for (const { musician } of rankCandidates(board, section)) {
-      if (!hasRoom(section)) break;
-      tryToEnter(board, musician, section);
-    }
-    board.effort += 3 * board.musicians.length;
+  // Who played longest ago stands first: each turn's players go to the back, in an order by lot.
+  let queue = shuffled(board.musicians, board.random);
+  for (const [turn, sections] of board.sectionsIn.entries()) {
+    for (const section of sections) fillSection(board, queue, section);
+    const playing = queue.filter((musician) => isInTurn(musician, turn));
+    const waiting = queue.filter((musician) => !isInTurn(musician, turn));
+    queue = waiting.concat(shuffled(playing, board.random));
     yield;
   }
 }

@@ -91,10 +91,21 @@ test('balanced over two tables of 50 slots, each of 35 members plays 2 or 3', ()
   expect(countsIn(talliesElsewhere([dayOne, dayTwo]).values())).toEqual(new Set([2, 3]));
 });
 
-test('a group with nobody in it gets a table of empty slots', () => {
-  const table = generate(aDraft([], { turnCount: 2, required: FIVE_SLOTS }));
+test.each([
+  { edge: 'nobody in it', members: [], empty: 10 },
+  { edge: 'one turn', members: someMembers(5), rules: { turnCount: 1, minRest: 3 }, empty: 0 },
+  { edge: 'no large drummer', members: membersWhoPlay('b b b b d d d d'), empty: 2 },
+  {
+    edge: 'everyone away',
+    members: someMembers(1),
+    rules: { absences: [{ memberId: 'M01', from: 0, to: 1 }] },
+    empty: 10,
+  },
+])('a table with $edge has $empty empty slots, and is proved best', ({ members, rules, empty }) => {
+  const table = generate(aDraft(members, { turnCount: 2, required: FIVE_SLOTS, ...rules }));
 
-  expect(figuresOf(table).empty).toBe(10);
+  expect(figuresOf(table).empty).toBe(empty);
+  expect(table.proof).toEqual({ fullest: true, fairest: true });
 });
 
 test('turns keep their labels when more turns are added', () => {
@@ -116,11 +127,13 @@ describe('a group of mixed skills', () => {
   test('gets another table from another seed', () => {
     expect(generate(draft, 8).turns).not.toEqual(generate(draft, 7).turns);
   });
+});
 
-  test('is worked on in slices, with progress that rises from 0 towards 1', () => {
-    const progress = [...generateTable(draft, 1)];
+test('a large table is worked on in slices, with progress that rises from 0 towards 1', () => {
+  const draft = aDraft(someMembers(90), { turnCount: 60, required: FIVE_SLOTS });
 
-    expect(progress.length).toBeGreaterThan(2);
-    expect([0, ...progress, 1]).toEqual([0, ...progress, 1].sort((a, b) => a - b));
-  });
+  const progress = [...generateTable(draft, 1)];
+
+  expect(progress.length).toBeGreaterThan(2);
+  expect([0, ...progress, 1]).toEqual([0, ...progress, 1].sort((a, b) => a - b));
 });

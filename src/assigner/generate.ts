@@ -12,7 +12,7 @@ import { shortenWaits } from './variety/shorten-waits';
 
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'unevenness'],
-  patience: { effort: 1_000_000, rounds: 30 },
+  patience: { effort: 1_000_000, rounds: 20 },
   idleMoves: 6,
 };
 

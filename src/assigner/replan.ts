@@ -14,7 +14,7 @@ export type ReplanRequest = Readonly<{ fromTurn: number; newcomerIds?: readonly 
 
 const GOAL: Goal = {
   figures: ['silent', 'empty', 'owed', 'changes'],
-  patience: { effort: 300_000, rounds: 10 },
+  patience: { effort: 500_000, rounds: 20 },
   // Longer than for a new table, since no proof tells when the fairest has been found.
   idleMoves: 16,
 };

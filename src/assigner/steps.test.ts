@@ -7,7 +7,7 @@ import { createBoard } from './board';
 import { firstPass } from './first-pass';
 import { negotiate } from './moves/negotiation';
 import { shake } from './moves/shake';
-import { checkpoint, returnTo } from './steps';
+import { checkpoint, goTo } from './steps';
 import { toTable } from './to-table';
 
 const rowsOf = (board) => board.musicians.map(({ roleIn }) => [...roleIn]);
@@ -63,10 +63,10 @@ test('a table can be brought back after it was undone and another was made', () 
     const board = afterManyMoves(draft, seed);
     const { step, cost } = checkpoint(board);
     const rows = rowsOf(board);
-    returnTo(board, null);
+    goTo(board, null);
     finish(negotiate(board, 'empty'));
 
-    returnTo(board, step);
+    goTo(board, step);
 
     expect({ rows: rowsOf(board), cost: board.cost }).toEqual({ rows, cost });
   });

@@ -14,6 +14,7 @@ import { copyOf, isBetter, unevennessOf, type Cost } from './cost';
 function account(board: Board, musician: Musician, section: Section, sign: 1 | -1): void {
   const { cost, totals } = board;
   totals.played += sign;
+  // When a count goes from n to n + 1, its square grows by 2n + 1.
   totals.squares += sign * (2 * musician.played + 1);
   totals.products += sign * musician.present;
 
@@ -23,6 +24,7 @@ function account(board: Board, musician: Musician, section: Section, sign: 1 | -
   cost.changes += sign * changesFor(musician, section);
   cost.unevenness = unevennessOf(totals);
   if (board.countsSameness) cost.sameness += sign * (2 * musician.timesOn[section.role] + 1);
+  board.effort += 2;
 }
 
 function putIn(board: Board, musician: Musician, section: Section): void {
@@ -47,28 +49,31 @@ function takeOut(board: Board, musician: Musician, section: Section): void {
   account(board, musician, section, -1);
 }
 
-/** Puts the musician in if they are out and out if they are in, so that it is its own undo. */
-function toggle(board: Board, musician: Musician, section: Section): void {
-  if (musician.sectionIn[section.turn] === section) takeOut(board, musician, section);
-  else putIn(board, musician, section);
-  board.effort += 2;
-}
-
 /** 1 if a re-plan would count this placement as a change, otherwise 0. */
 export function changesFor({ oldRoleIn }: Musician, section: Section): number {
   return oldRoleIn && oldRoleIn[section.turn] !== section.role ? 1 : 0;
 }
 
-function takeStep(board: Board, musician: Musician, section: Section): void {
-  const previous = board.lastStep;
-  toggle(board, musician, section);
-  board.lastStep = { previous, depth: previous ? previous.depth + 1 : 1, musician, section };
+/** Describes a step without taking it, which costs next to nothing. `goTo` can take it later. */
+export function stepAfter(
+  previous: Step | null,
+  musician: Musician,
+  action: Step['action'],
+  section: Section,
+): Step {
+  return { previous, depth: previous ? previous.depth + 1 : 1, musician, action, section };
 }
 
 /** The caller has checked that there is room, and that the rules allow it. */
-export const enter = takeStep;
+export function enter(board: Board, musician: Musician, section: Section): void {
+  putIn(board, musician, section);
+  board.lastStep = stepAfter(board.lastStep, musician, 'enters', section);
+}
 
-export const leave = takeStep;
+export function leave(board: Board, musician: Musician, section: Section): void {
+  takeOut(board, musician, section);
+  board.lastStep = stepAfter(board.lastStep, musician, 'leaves', section);
+}
 
 /** Enters if there is room and the rules allow it, and says whether it did. */
 export function tryToEnter(board: Board, musician: Musician, section: Section): boolean {
@@ -85,16 +90,18 @@ export function mayMove(board: Board, musician: Musician, from: Section, to: Sec
   return allowed;
 }
 
-/** Brings back the table as it was after `target`: undoes up to the fork, then redoes from there. */
-export function returnTo(board: Board, target: Step | null): void {
+/** Sets up the table that `target` stands for: undoes back to the last shared step, then goes on. */
+export function goTo(board: Board, target: Step | null): void {
   while (board.lastStep !== target) {
     const current = board.lastStep;
     if (current && (!target || current.depth >= target.depth)) {
-      toggle(board, current.musician, current.section);
+      const undo = current.action === 'enters' ? takeOut : putIn;
+      undo(board, current.musician, current.section);
       board.lastStep = current.previous;
     } else if (target) {
-      returnTo(board, target.previous);
-      toggle(board, target.musician, target.section);
+      goTo(board, target.previous);
+      const redo = target.action === 'enters' ? putIn : takeOut;
+      redo(board, target.musician, target.section);
       board.lastStep = target;
     }
   }
@@ -108,7 +115,7 @@ export function checkpoint({ lastStep, cost }: Board): Checkpoint {
 
 /** An equal table is kept: wandering among equals is how the search finds a way down. */
 export function undoIfWorse(board: Board, before: Checkpoint): void {
-  if (isBetter(before.cost, board.cost)) returnTo(board, before.step);
+  if (isBetter(before.cost, board.cost)) goTo(board, before.step);
 }
 
 export function clearBoard(board: Board): void {

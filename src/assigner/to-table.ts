@@ -2,16 +2,19 @@ import { countEmptySlots, type RotationTable, type Slot, type Turn } from '../do
 import type { Board, Section } from './board';
 
 function fillTurn(turn: Turn, sections: readonly Section[], oldSlots: readonly Slot[] = []): Turn {
-  const unseated = new Map(
-    sections.map(({ role, players }) => [role, new Set(players.map(({ id }) => id))]),
-  );
-  const seat = (slot: Slot, memberId: string | null | undefined): Slot =>
-    slot.memberId === null && memberId && unseated.get(slot.role)?.delete(memberId)
-      ? { role: slot.role, memberId }
-      : slot;
-  const slots = turn.slots
-    .map((slot, position) => seat(slot, oldSlots[position]?.memberId))
-    .map((slot) => seat(slot, unseated.get(slot.role)?.values().next().value));
+  const slots = turn.slots.slice();
+  for (const { role, players } of sections) {
+    const newIds: string[] = [];
+    for (const { id } of players) {
+      const oldPlace = oldSlots.findIndex((slot) => slot.role === role && slot.memberId === id);
+      if (oldPlace < 0) newIds.push(id);
+      else slots[oldPlace] = { role, memberId: id };
+    }
+    for (const memberId of newIds) {
+      const freePlace = slots.findIndex((slot) => slot.role === role && slot.memberId === null);
+      slots[freePlace] = { role, memberId };
+    }
+  }
   return { ...turn, slots };
 }
 

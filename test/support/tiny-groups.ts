@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { createBoard } from '../../src/assigner/board';
+import { enter } from '../../src/assigner/steps';
 import { carryPins } from '../../src/domain/pins';
 import { perRole, ROLES, type Role } from '../../src/domain/roles';
 import type { RotationTable, RuleSet } from '../../src/domain/table';
@@ -22,6 +24,23 @@ export function membersWhoPlay(initials: string): Member[] {
     .map((skills, index) =>
       aMember(`M${index}`, { roles: ROLES.filter((role) => skills.includes(role[0])) }),
     );
+}
+
+/** A board on which every placement of the line-ups is free to move. */
+export function aBoard(
+  skills: string,
+  lineUps: Partial<Record<Role, string[]>>[],
+  rules?: Partial<RuleSet>,
+) {
+  const members = membersWhoPlay(skills);
+  const board = createBoard(aDraft(members, aTable(lineUps, { members, rules }).rules), 1);
+  for (const section of board.sections) {
+    const ids = lineUps[section.turn]?.[section.role] ?? [];
+    for (const musician of board.musicians) {
+      if (ids.includes(musician.id)) enter(board, musician, section);
+    }
+  }
+  return board;
 }
 
 function withPins(draft: RotationTable, pins: { turn: number; role: Role; memberId: string }[]) {

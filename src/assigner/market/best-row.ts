@@ -27,13 +27,18 @@ function planFrom(opening: Opening): void {
 export function chooseBestRow({ openings }: Bidder): number {
   for (const opening of openings) planFrom(opening);
 
+  // Planned from the last turn back, the row is now read from the first turn on.
   const first = openings[openings.length - 1];
-  let turnsLeft = 0;
+  let leftOfStint = 0;
   let opening = first;
   while (opening) {
-    turnsLeft = turnsLeft > 1 ? turnsLeft - 1 : opening.bestStint;
-    if (turnsLeft > 0) opening.chosen = opening.bestJob;
-    opening = turnsLeft === 1 ? opening.afterPause : opening.next;
+    if (leftOfStint === 0) leftOfStint = opening.bestStint;
+    const endsStint: boolean = leftOfStint === 1;
+    if (leftOfStint > 0) {
+      opening.chosen = opening.bestJob;
+      leftOfStint--;
+    }
+    opening = endsStint ? opening.afterPause : opening.next;
   }
   return first?.payFromHere ?? 0;
 }

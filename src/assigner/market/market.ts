@@ -9,14 +9,20 @@ import { keptApartCircles } from './circles';
 
 export type Price = {
   value: number;
-  /** The workings of proof/prices.ts. */
+  /** The range in which a proof holds: see proof/regret.ts. */
   min: number;
   max: number;
-  pull: number;
+  /** Its value at the end of the last round of a proof. */
   lastValue: number;
 };
 
-export type Job = { readonly section: Section; readonly wage: Price; takers: number };
+/** A section on offer. In a negotiation, `takers` have chosen it, and the next would get `offer`. */
+export type Job = {
+  readonly section: Section;
+  readonly wage: Price;
+  takers: number;
+  offer: number;
+};
 
 /** One turn of people who are kept apart: only one of them may take it. */
 export type Meeting = {
@@ -36,13 +42,14 @@ export type Opening = {
   readonly next: Opening | undefined;
   /** The first turn to play again in, after a stint that ends here. */
   readonly afterPause: Opening | undefined;
-  /** The job of the row that the musician last chose. */
-  chosen: Job | null;
-  /** The workings of best-row.ts. */
+  /** The best-paid of `jobs` at today's prices, and its pay after bonus and fines. */
   bestJob: Job | null;
   pay: number;
-  bestStint: number;
+  /** The pay of the best row from this turn on, and the turns in a row with which it starts. */
   payFromHere: number;
+  bestStint: number;
+  /** The job of the row that the musician last chose. */
+  chosen: Job | null;
 };
 
 /** `bonus` is paid for every turn played. The openings run from the last turn back to the first. */
@@ -54,7 +61,7 @@ export type Bidder = {
 
 export type Market = Readonly<{ bidders: Bidder[]; jobs: Job[]; meetings: Meeting[] }>;
 
-const newPrice = (): Price => ({ value: 0, min: -Infinity, max: Infinity, pull: 0, lastValue: 0 });
+const newPrice = (): Price => ({ value: 0, min: -Infinity, max: Infinity, lastValue: 0 });
 
 /** Asks the rules, by placing `player` in one turn after another and then taking that back. */
 function longestStintFrom(board: Board, player: Player, jobsIn: Job[][], from: number): number {
@@ -104,7 +111,7 @@ export function* openMarket(board: Board): Work<Market> {
   const { memberSnapshot, rules, turns } = board.table;
   const fixedRows = toPlayers(memberSnapshot, rules, turns);
   const allJobsIn = board.sectionsIn.map((sections) =>
-    sections.map((section) => ({ section, wage: newPrice(), takers: 0 })),
+    sections.map((section) => ({ section, wage: newPrice(), takers: 0, offer: 0 })),
   );
   const jobsBySkills = new Map<string, Job[][]>();
   const openingsByPlayer = new Map<Player, Opening[]>();

@@ -14,7 +14,7 @@ const EFFORT_PER_SLOT = 25;
  */
 export function* drift(board: Board): Work {
   const { sections, random } = board;
-  const ranked = neediestFirst(board);
+  const ranked = neediestFirst(board, board.musicians);
   const mostlyLow = () => random() * random() * random();
   const end = board.effort + EFFORT_PER_SLOT * sumOf(sections, ({ size }) => size);
   while (board.effort < end) {

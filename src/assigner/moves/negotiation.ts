@@ -29,49 +29,54 @@ function topWage({ section }: Job, players: number): number {
   return players <= 1 && !section.hasFixedPlayer ? 2 * TOP_WAGE : TOP_WAGE;
 }
 
+/** A section's last slot pays a half over its wage, and the first taker too many a half under. */
+function updateOffer(job: Job): void {
+  const freeSlots = job.section.size - job.takers;
+  job.offer = Math.min(job.wage.value + freeSlots - 0.5, topWage(job, job.takers + 1));
+}
+
+/** Finds the opening's best-paid job. */
 function quote(board: Board, opening: Opening, bonus: number, aim: Figure): void {
-  let extra = bonus + WHIM * (board.random() - 0.5);
-  for (const { takers, fine } of opening.meetings) extra -= takers * fine.value;
-  opening.pay = -Infinity;
+  let bestOffer = -Infinity;
   for (const job of opening.jobs) {
-    const wage = job.wage.value + job.section.size - job.takers - 0.5;
-    const change =
-      aim === 'changes' ? PRICE_OF_A_CHANGE * changesFor(opening.musician, job.section) : 0;
-    const pay = Math.min(wage, topWage(job, job.takers + 1)) + extra - change;
-    if (pay > opening.pay) {
-      opening.pay = pay;
+    let { offer } = job;
+    if (aim === 'changes') offer -= PRICE_OF_A_CHANGE * changesFor(opening.musician, job.section);
+    if (offer > bestOffer) {
+      bestOffer = offer;
       opening.bestJob = job;
     }
   }
+  opening.pay = bestOffer + bonus + WHIM * (board.random() - 0.5);
+  for (const { takers, fine } of opening.meetings) opening.pay -= takers * fine.value;
 }
 
-function countTaker({ chosen, meetings }: Opening, change: number): void {
-  if (!chosen) return;
-  chosen.takers += change;
+function countTaker({ meetings }: Opening, job: Job, change: 1 | -1): void {
+  job.takers += change;
+  updateOffer(job);
   for (const meeting of meetings) meeting.takers += change;
 }
 
 function chooseAgain(board: Board, bidder: Bidder, aim: Figure): void {
   const { musician, openings, bonus } = bidder;
+  // How far behind their share they would be, with the row chosen in place of the table's.
+  let turnsBehind = -surplusOf(board, musician) / board.totals.present;
   for (const opening of openings) {
-    countTaker(opening, -1);
+    if (musician.sectionIn[opening.turn]) turnsBehind++;
+    if (opening.chosen) countTaker(opening, opening.chosen, -1);
     if (opening.longestStint > 0) quote(board, opening, bonus.value, aim);
   }
   chooseBestRow(bidder);
-
-  // The surplus is that of the row in the table, so that row is swapped for the one chosen.
-  let turnsBehind = -surplusOf(board, musician) / board.totals.present;
   for (const opening of openings) {
-    countTaker(opening, 1);
-    if (musician.sectionIn[opening.turn]) turnsBehind++;
-    if (opening.chosen) turnsBehind--;
+    if (!opening.chosen) continue;
+    countTaker(opening, opening.chosen, 1);
+    turnsBehind--;
   }
   const earned = aim === 'unevenness' ? BONUS_PER_TURN_BEHIND * turnsBehind : 0;
   bonus.value += BONUS_PACE * (earned - bonus.value);
   board.effort += EFFORT_PER_OPENING * openings.length;
 }
 
-function movePrices({ jobs, meetings }: Market): void {
+function adjustPrices({ jobs, meetings }: Market): void {
   for (const job of jobs) {
     const wage = job.wage.value + PRICE_STEP * (job.section.size - job.takers);
     job.wage.value = Math.min(wage, topWage(job, job.takers));
@@ -91,11 +96,12 @@ export function canAffordToNegotiate(board: Board): boolean {
 export function* negotiate(board: Board, aim: Figure): Work {
   const market = yield* openMarket(board);
   for (let round = 0; round < ROUNDS; round++) {
+    market.jobs.forEach(updateOffer);
     for (const bidder of shuffled(market.bidders, board.random)) {
       chooseAgain(board, bidder, aim);
       yield;
     }
-    movePrices(market);
+    adjustPrices(market);
   }
   clearBoard(board);
   for (const { musician, openings } of shuffled(market.bidders, board.random)) {

@@ -2,7 +2,7 @@ import { hardestPace } from '../../domain/rules';
 import type { Board } from '../board';
 import { compareFullness } from '../cost';
 import type { Work } from '../effort';
-import { checkpoint, clearBoard, returnTo, tryToEnter } from '../steps';
+import { checkpoint, clearBoard, goTo, tryToEnter } from '../steps';
 import { fillGaps } from './repair';
 
 /**
@@ -28,5 +28,5 @@ export function* repeatTeams(board: Board): Work {
   }
   yield* fillGaps(board);
   // Evening such a table out again is a lot of work, which only a fuller table is worth.
-  if (compareFullness(board.cost, before.cost) >= 0) returnTo(board, before.step);
+  if (compareFullness(board.cost, before.cost) >= 0) goTo(board, before.step);
 }

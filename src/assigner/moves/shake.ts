@@ -7,7 +7,9 @@ import { forceIn } from './force-in';
 import { repair } from './repair';
 import { repeatTeams } from './repeat-teams';
 
-/** Puts anyone anywhere. Half the time, that is into a gap. */
+const CHANCE_OF_REPEATING_TEAMS = 1 / 3;
+
+/** Puts anyone anywhere, by either of two moves. Half the time, that is into a gap. */
 function intrude(board: Board): void {
   const { sections, random } = board;
   const gap = random() < 1 / 2 ? pick(sections.filter(hasRoom), random) : undefined;
@@ -20,8 +22,9 @@ function intrude(board: Board): void {
 /** Upsets the table at random and repairs it, and keeps the result unless it is worse. */
 export function* shake(board: Board): Work {
   const before = checkpoint(board);
-  const { empty, changes } = before.cost;
-  if (empty > 0 && changes === 0 && board.random() < 1 / 3) yield* repeatTeams(board);
+  // Repeating teams only ever fills gaps, and would undo a re-plan's work on few changes.
+  const mayRepeatTeams = before.cost.empty > 0 && before.cost.changes === 0;
+  if (mayRepeatTeams && board.random() < CHANCE_OF_REPEATING_TEAMS) yield* repeatTeams(board);
   else intrude(board);
   yield* repair(board, before.cost);
   undoIfWorse(board, before);

@@ -1,6 +1,7 @@
 import { perRole } from '../../domain/roles';
-import { surplusOf, type Board, type Section } from '../board';
+import type { Board, Section } from '../board';
 import type { Figure } from '../cost';
+import { possibleGivers } from '../role-counts';
 import { shortfallsOf } from '../shortfalls';
 
 function isUnavoidable(board: Board, gaps: number, slotsOf: (section: Section) => number): boolean {
@@ -14,12 +15,6 @@ function isUnavoidable(board: Board, gaps: number, slotsOf: (section: Section) =
   return gaps <= shortfallsOf(board.musicians, slots, board.rest).leastEmpty;
 }
 
-/** No turn could be handed from anyone to anyone else to make the table fairer. */
-function isWithinOneTurn(board: Board): boolean {
-  const surpluses = board.musicians.map((musician) => surplusOf(board, musician));
-  return Math.max(...surpluses) - Math.min(...surpluses) <= board.totals.present;
-}
-
 /** For each figure of the cost: does plain counting show that it can't be lower? */
 export const IS_LEAST_BY_COUNTING: Record<Figure, (board: Board) => boolean> = {
   silent: (board) =>
@@ -27,5 +22,5 @@ export const IS_LEAST_BY_COUNTING: Record<Figure, (board: Board) => boolean> = {
   empty: (board) => isUnavoidable(board, board.cost.empty, (section) => section.size),
   owed: ({ cost }) => cost.owed === 0,
   changes: ({ cost }) => cost.changes === 0,
-  unevenness: isWithinOneTurn,
+  unevenness: (board) => possibleGivers(board).length === 0,
 };

@@ -1,13 +1,13 @@
 import type { Board } from '../board';
 import { effortLeft, type Work } from '../effort';
-import type { Bidder, Job, Market, Opening, Price } from '../market/market';
-import { heldJob, regretOf, setPrice, setRanges } from './regret';
+import type { Bidder, Market, Price } from '../market/market';
+import { heldJob, movePrice, regretOf, setRanges } from './regret';
 import type { Valuation } from './valuations';
 
 /** After each round a price goes on by this much of its last move, which halves the rounds. */
 const MOMENTUM = 0.9;
 
-/** An attempt ends when regret hasn't fallen to `PROGRESS` times its low within this many rounds. */
+/** An attempt ends after so many rounds in which regret never fell to this part of its low. */
 const STALLED_ROUNDS = 12;
 const PROGRESS = 0.85;
 
@@ -16,38 +16,36 @@ const NEGLIGIBLE = 0.001;
 
 /** Makes the row held pay more and the row chosen pay less, by just enough to end the regret. */
 function appease({ openings, bonus }: Bidder, regret: number): void {
-  const pulled = new Set<Price>();
-  const pullOn = (price: Price, amount: number) => {
-    price.pull += amount;
-    pulled.add(price);
-  };
-  const reward = ({ meetings }: Opening, job: Job | null, amount: number) => {
-    if (!job) return;
-    pullOn(job.wage, amount);
-    pullOn(bonus, amount);
-    for (const { fine } of meetings) pullOn(fine, -amount);
-  };
+  const rising: Price[] = [];
+  const falling: Price[] = [];
+  let moreTurnsHeld = 0;
   for (const opening of openings) {
+    const { chosen, meetings } = opening;
     const held = heldJob(opening);
-    if (held === opening.chosen) continue;
-    reward(opening, held, 1);
-    reward(opening, opening.chosen, -1);
+    if (held === chosen) continue;
+    if (held) rising.push(held.wage);
+    else for (const { fine } of meetings) rising.push(fine);
+    if (chosen) falling.push(chosen.wage);
+    else for (const { fine } of meetings) falling.push(fine);
+    moreTurnsHeld += (held ? 1 : 0) - (chosen ? 1 : 0);
   }
 
-  let effect = 0;
-  for (const { pull, value, min, max } of pulled) {
-    const isFreeToMove = pull > 0 ? value < max : value > min;
-    if (isFreeToMove) effect += pull * pull;
-  }
-  for (const price of pulled) {
-    if (effect > 0) setPrice(price, price.value + (regret * price.pull) / effect);
-    price.pull = 0;
-  }
+  // The step is shared among the prices that aren't at the end of their range.
+  const bonusCanMove = moreTurnsHeld > 0 ? bonus.value < bonus.max : bonus.value > bonus.min;
+  let shares = bonusCanMove ? moreTurnsHeld * moreTurnsHeld : 0;
+  for (const { value, max } of rising) if (value < max) shares++;
+  for (const { value, min } of falling) if (value > min) shares++;
+  if (shares === 0) return;
+
+  const step = regret / shares;
+  for (const price of rising) movePrice(price, step);
+  for (const price of falling) movePrice(price, -step);
+  movePrice(bonus, step * moreTurnsHeld);
 }
 
 function coast(price: Price): void {
   const { value, lastValue } = price;
-  if (value !== lastValue) setPrice(price, value + MOMENTUM * (value - lastValue));
+  if (value !== lastValue) movePrice(price, MOMENTUM * (value - lastValue));
   price.lastValue = value;
 }
 
@@ -73,7 +71,8 @@ export function* proveByPrices(board: Board, market: Market, valuation: Valuatio
   for (let stalled = 0; stalled < STALLED_ROUNDS && effortLeft(board) > 0; stalled++) {
     const regret = yield* totalRegret(appease);
     // Prices moved during that round. Only a count at prices that stand still is a proof.
-    if (regret < 2 * enough && (yield* totalRegret()) < enough) return true;
+    const isWorthRecounting = regret < 2 * enough;
+    if (isWorthRecounting && (yield* totalRegret()) < enough) return true;
     if (regret < PROGRESS * low) {
       low = regret;
       stalled = 0;

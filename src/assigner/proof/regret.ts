@@ -8,14 +8,17 @@ import type { Valuation } from './valuations';
 // long as each price is in its range, no table is worth more than this one plus everyone's regret.
 // That is all that a proof rests on: how the prices were found doesn't matter.
 
-export function setPrice(price: Price, value: number): void {
-  price.value = Math.max(price.min, Math.min(value, price.max));
+/** It stops at the end of its range. */
+export function movePrice(price: Price, amount: number): void {
+  price.value += amount;
+  if (price.value > price.max) price.value = price.max;
+  if (price.value < price.min) price.value = price.min;
 }
 
 function setRange(price: Price, min: number, max: number): void {
   price.min = min;
   price.max = max;
-  setPrice(price, price.value);
+  movePrice(price, 0);
   price.lastValue = price.value;
 }
 

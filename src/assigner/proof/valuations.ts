@@ -30,20 +30,26 @@ function greatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : greatestCommonDivisor(b, a % b);
 }
 
-/** A turn adds to the sum of squares in step with its player's surplus, so that is its cost. */
+/**
+ * A turn adds to unevenness in step with its player's surplus, so it is worth that much less. Two
+ * tables then differ by a sum of whole turns and of differences between surpluses, which gives the
+ * least gain.
+ */
 function valueEvenness(board: Board): Valuation {
   const oneTurn = board.totals.present;
   const surpluses = board.musicians.map((musician) => surplusOf(board, musician));
   const least = Math.min(...surpluses);
   const spread = Math.max(...surpluses) - least;
-  // Any level would do, since the tables are equally full. The middle lets most prices start right.
-  const steps = [...surpluses, ...surpluses.map((surplus) => surplus + oneTurn)];
-  const level = steps.sort((a, b) => a - b)[surpluses.length] ?? 0;
+  // Adding one amount to every turn's worth changes nothing between equally full tables. This one
+  // puts 0, where bonuses start, in the range of most of them.
+  const rangeEnds = [...surpluses, ...surpluses.map((surplus) => surplus + oneTurn)];
+  const middle = rangeEnds.sort((a, b) => a - b)[surpluses.length] ?? 0;
   return {
+    // Enough that even the one furthest above their share is worth having in a slot.
     perSoundingRole: 2 * spread,
     perFilledSlot: 2 * spread,
     perChange: 0,
-    perTurn: (musician, extra) => level - surplusOf(board, musician) - extra * oneTurn,
+    perTurn: (musician, extra) => middle - surplusOf(board, musician) - extra * oneTurn,
     leastGain: surpluses.map((surplus) => surplus - least).reduce(greatestCommonDivisor, oneTurn),
   };
 }

@@ -1,10 +1,13 @@
+import { isInTurn } from '../../domain/rules';
 import { rowOf, type Board, type Musician, type Section } from '../board';
 import type { Work } from '../effort';
-import { mayMove, returnTo } from '../steps';
-import { mixGain, tryToTrade } from './trade';
+import { mixGain } from '../role-counts';
+import { tryToTrade } from './trade';
+
+const MOST_EFFORT = 100_000;
 
 /** One wait that can't be helped is no reason to leave everyone else's as long. */
-const EFFORT_AFTER_FAILING = 2_000;
+const EFFORT_AFTER_FAILING = 500;
 
 /** Turns in a row that someone sits out while present. */
 type Wait = { from: number; length: number };
@@ -23,59 +26,64 @@ function longestWaitOf({ roleIn, awayIn }: Musician): Wait {
   return longest;
 }
 
-/** Trades `place` for one in `wanted`, if that ends `wait` and leaves neither with one as bad. */
-function tradeInto(
-  board: Board,
-  musician: Musician,
-  place: Section,
-  wanted: Section,
-  wait: Wait,
-): boolean {
-  const { lastStep } = board;
-  const ownGain = mixGain(musician, place.role, wanted.role);
-  for (const partner of [...wanted.players]) {
-    if (ownGain + mixGain(partner, wanted.role, place.role) < 0) continue;
-    if (!tryToTrade(board, musician, place, partner, wanted)) continue;
-    const own = longestWaitOf(musician);
-    const isEnded =
-      own.length < wait.length || (own.length === wait.length && own.from > wait.from);
-    board.effort += 6;
-    if (isEnded && longestWaitOf(partner).length < wait.length) return true;
-    returnTo(board, lastStep);
-  }
-  return false;
+/**
+ * A move leaves a wait around the turn given up. Is that one shorter than `wait`? As long but later
+ * will do too: it may be breakable there, and can't be passed round for ever.
+ */
+function leavesLesserWait({ roleIn, awayIn }: Musician, left: Section, taken: Section, wait: Wait) {
+  let before = left.turn - 1;
+  while (before >= 0 && before !== taken.turn && !roleIn[before] && !awayIn[before]) before--;
+  let after = left.turn + 1;
+  while (after < roleIn.length && after !== taken.turn && !roleIn[after] && !awayIn[after]) after++;
+  const from = before + 1;
+  return after - from < wait.length || (after - from === wait.length && from > wait.from);
 }
 
-function* breakLongestWait(board: Board, musician: Musician): Work<boolean> {
-  const wait = longestWaitOf(musician);
-  const places = rowOf(musician);
-  for (const wanted of board.sectionsIn.slice(wait.from, wait.from + wait.length).flat()) {
-    for (const place of places) {
+/** Trades one of the musician's places for one in `wanted`, and gives the partner if it can. */
+function tradeInto(board: Board, musician: Musician, row: Section[], wanted: Section, wait: Wait) {
+  for (const place of row) {
+    board.effort++;
+    if (!leavesLesserWait(musician, place, wanted, wait)) continue;
+    const ownGain = mixGain(musician, place.role, wanted.role);
+    for (const partner of wanted.players) {
+      const suits =
+        !isInTurn(partner, place.turn) &&
+        ownGain + mixGain(partner, wanted.role, place.role) >= 0 &&
+        leavesLesserWait(partner, wanted, place, wait);
       board.effort++;
-      if (
-        mayMove(board, musician, place, wanted) &&
-        tradeInto(board, musician, place, wanted, wait)
-      )
-        return true;
+      if (suits && tryToTrade(board, musician, place, partner, wanted)) return partner;
     }
-    yield;
   }
-  return false;
+  return undefined;
+}
+
+function breakWait(board: Board, musician: Musician, wait: Wait): Musician | undefined {
+  const row = rowOf(musician);
+  for (const sections of board.sectionsIn.slice(wait.from, wait.from + wait.length)) {
+    for (const wanted of sections) {
+      const partner =
+        musician.canPlay[wanted.role] && tradeInto(board, musician, row, wanted, wait);
+      if (partner) return partner;
+    }
+  }
+  return undefined;
 }
 
 /** Breaks up the longest waits first. It goes on to shorter ones while it has effort to spare. */
 export function* shortenWaits(board: Board): Work {
   const longest = Math.max(...board.musicians.map((musician) => longestWaitOf(musician).length));
-  let end = Infinity;
-  for (let tooLong = longest; tooLong > 0; tooLong--) {
-    for (const musician of board.musicians) {
-      while (longestWaitOf(musician).length >= tooLong) {
-        if (board.effort > end) return;
-        if (yield* breakLongestWait(board, musician)) continue;
-        end = Math.min(end, board.effort + EFFORT_AFTER_FAILING);
-        break;
-      }
+  let end = board.effort + MOST_EFFORT;
+  for (let tooLong = longest; tooLong > 1; tooLong--) {
+    // After a trade, both join the queue again.
+    const queue = board.musicians.slice();
+    for (const musician of queue) {
       board.effort += 3;
+      if (board.effort > end) return;
+      const wait = longestWaitOf(musician);
+      if (wait.length < tooLong) continue;
+      const partner = breakWait(board, musician, wait);
+      if (partner) queue.push(musician, partner);
+      else end = Math.min(end, board.effort + EFFORT_AFTER_FAILING);
       yield;
     }
   }

@@ -1,25 +1,18 @@
 import { ROLES, type Role } from '../../domain/roles';
 import { rowOf, type Board, type Musician } from '../board';
 import type { Work } from '../effort';
-import { mixGain, tryToTrade } from './trade';
+import { bestSwitches, mixGain } from '../role-counts';
+import { tryToTrade } from './trade';
 
 /** Each two roles, once. */
 const ROLE_PAIRS = ROLES.flatMap((from, index) =>
   ROLES.slice(index + 1).map((to) => ({ from, to })),
 );
 
-function mostMixGain(board: Board, from: Role, to: Role): number {
-  let most = -Infinity;
-  for (const musician of board.skilledIn[to]) most = Math.max(most, mixGain(musician, from, to));
-  board.effort += board.musicians.length;
-  return most;
-}
-
-/** Would any two people gain by trading roles, if the rules didn't stand in their way? */
-export function isTradeWanted(board: Board): boolean {
-  return ROLE_PAIRS.some(
-    ({ from, to }) => mostMixGain(board, from, to) + mostMixGain(board, to, from) > 0,
-  );
+/** The most that any two would gain by trading roles, if the rules didn't stand in their way. */
+export function mostTradeGain(board: Board): number {
+  const switches = bestSwitches(board);
+  return Math.max(...ROLE_PAIRS.map(({ from, to }) => switches[from][to] + switches[to][from]));
 }
 
 /** Trades one of the musician's turns on `from` for anyone's on `to`, if the two gain by it. */
@@ -40,8 +33,9 @@ function switchRoleOnce(board: Board, musician: Musician, from: Role, to: Role):
 }
 
 export function* tradeRoles(board: Board): Work {
+  const switches = bestSwitches(board);
   for (const { from, to } of ROLE_PAIRS) {
-    const mostPartnerGain = mostMixGain(board, to, from);
+    const mostPartnerGain = switches[to][from];
     for (const musician of board.skilledIn[to]) {
       let traded = true;
       while (traded && mixGain(musician, from, to) + mostPartnerGain > 0) {

@@ -1,6 +1,16 @@
-import type { Role } from '../../domain/roles';
+import { mayPlay } from '../../domain/rules';
 import type { Board, Musician, Section } from '../board';
-import { enter, leave, mayMove } from '../steps';
+import { enter, leave } from '../steps';
+
+/** Both step out before either is asked, so that two who are kept apart can trade. */
+function mayTrade({ rest }: Board, a: Musician, ofA: Section, b: Musician, ofB: Section): boolean {
+  a.roleIn[ofA.turn] = null;
+  b.roleIn[ofB.turn] = null;
+  const allowed = mayPlay(a, ofB.turn, ofB.role, rest) && mayPlay(b, ofA.turn, ofA.role, rest);
+  a.roleIn[ofA.turn] = ofA.role;
+  b.roleIn[ofB.turn] = ofB.role;
+  return allowed;
+}
 
 /** Each takes the other's place, if the rules allow it. Nobody's count of turns changes. */
 export function tryToTrade(
@@ -11,17 +21,10 @@ export function tryToTrade(
   ofB: Section,
 ): boolean {
   board.effort++;
-  if (a === b || !mayMove(board, a, ofA, ofB) || !mayMove(board, b, ofB, ofA)) return false;
+  if (a === b || !mayTrade(board, a, ofA, b, ofB)) return false;
   leave(board, a, ofA);
   leave(board, b, ofB);
   enter(board, a, ofB);
   enter(board, b, ofA);
   return true;
-}
-
-/** Half of what sameness falls by when someone switches role in one turn. */
-export function mixGain({ timesOn }: Musician, from: Role, to: Role): number {
-  if (from === to) return 0;
-  const times = timesOn[from];
-  return times > 0 ? times - timesOn[to] - 1 : -Infinity;
 }

@@ -1,22 +1,7 @@
-import { aTable } from '../../../test/support/builders';
-import { aDraft, membersWhoPlay } from '../../../test/support/tiny-groups';
+import { aBoard } from '../../../test/support/tiny-groups';
 import { finish } from '../../domain/long-work';
-import { createBoard } from '../board';
-import { enter } from '../steps';
 import { mixRoles } from './mix-roles';
 import { shortenWaits } from './shorten-waits';
-
-/** A board on which every placement of the line-ups is free to move. */
-function aBoard(skills, lineUps) {
-  const members = membersWhoPlay(skills);
-  const board = createBoard(aDraft(members, aTable(lineUps, { members }).rules), 1);
-  for (const section of board.sections) {
-    const ids = lineUps[section.turn][section.role];
-    for (const musician of board.musicians)
-      if (ids.includes(musician.id)) enter(board, musician, section);
-  }
-  return board;
-}
 
 test('two people who know both roles each get both', () => {
   const board = aBoard('bd bd', new Array(4).fill({ bell: ['M0'], drum: ['M1'] }));
@@ -47,4 +32,14 @@ test('a wait of half the table is broken up', () => {
 
   const order = board.sections.map(({ players }) => players[0].id).join(' ');
   expect(order).not.toMatch(/M0 M0 M0|M1 M1 M1/);
+});
+
+test('two who are kept apart can trade turns to end a wait', () => {
+  const lineUps = ['M0', 'M0', 'M1', 'M1'].map((id) => ({ bell: [id] }));
+  const board = aBoard('b b', lineUps, { forbiddenPairs: [['M0', 'M1']] });
+
+  finish(shortenWaits(board));
+
+  const order = board.sections.map(({ players }) => players[0].id).join(' ');
+  expect(order).not.toMatch(/M0 M0|M1 M1/);
 });
