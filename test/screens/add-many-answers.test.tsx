@@ -94,6 +94,12 @@ test('a skipped row is not added', async () => {
   expect(await confirmed(phone)).toEqual(['Aoi/E2/bell']);
 });
 
+test('a screen reader hears that a skipped row is left out', async () => {
+  await previewList(['Aoi E2 bell', 'Ben']);
+  await press('Leave out: Ben, row 2');
+  expect(screen.getByLabelText('Ben, Row 2, Left out')).toBeOnTheScreen();
+});
+
 test('a name that was taken for a title can be included', async () => {
   await previewList(['林 令和', 'Aoi E2 bell']);
   await press('Include: 林 令和, row 1');

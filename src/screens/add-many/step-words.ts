@@ -28,7 +28,7 @@ export function spokenStep(step: Step, t: Strings): string {
   const words = [
     title,
     t.roster.row(row),
-    t.roster.steps[step.kind],
+    step.kind === 'leftOut' ? t.roster.rowLeftOut : t.roster.steps[step.kind],
     ...values,
     ...changeLines(step, t),
   ];
