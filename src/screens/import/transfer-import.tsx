@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { exceededLimit } from '../../domain/group-data';
-import { merge } from '../../domain/merge';
+import { isNewer, merge } from '../../domain/merge';
 import { LIMITS, type Transfer } from '../../formats/files/app-file';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
@@ -68,9 +68,8 @@ export function TransferImport({ transfer }: { transfer: Transfer }) {
 /** The time of the last change tells this year's backup from last year's. */
 function TransferSummary({ transfer }: { transfer: Transfer }) {
   const t = useStrings();
-  const [latest] = [...transfer.members, ...transfer.tables].sort(
-    (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
-  );
+  const [first, ...others] = [...transfer.members, ...transfer.tables];
+  const latest = first && others.reduce((a, b) => (isNewer(b, a) ? b : a), first);
   return (
     <FileSummary
       icon="file"
