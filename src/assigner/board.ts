@@ -1,4 +1,4 @@
-import { talliesElsewhere } from '../domain/fair-share';
+import { talliesElsewhere, turnsPresent } from '../domain/fair-share';
 import { toPlayers, type Player } from '../domain/players';
 import { perRole, ROLES, type Role } from '../domain/roles';
 import { mostTurns, type RestRules } from '../domain/rules';
@@ -77,7 +77,7 @@ function musiciansOf({ memberSnapshot, rules, turns }: RotationTable): Musician[
       sectionIn: new Array<Section | null>(rules.turnCount).fill(null),
       timesOn: perRole((role) => roles.filter((other) => other === role).length),
       played: played + roles.length,
-      present: present + rules.turnCount - player.awayIn.filter(Boolean).length,
+      present: present + turnsPresent(player),
       mostPlayed: played + roles.length + mostTurns(player, rules),
       oldRoleIn: null,
       due: 0,

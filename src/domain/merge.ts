@@ -2,7 +2,7 @@ import type { GroupData } from './group-data';
 import { MAX_LENGTH } from './limits';
 import type { Member } from './member';
 import { nameKey, withSuffix } from './names';
-import { pairsNotIn } from './pairs';
+import { hasPairs, pairsNotIn } from './pairs';
 import type { ForbiddenPair, RotationTable } from './table';
 
 /** `markedNames` are the names that got a number because someone else has the same name. */
@@ -51,7 +51,7 @@ export function mergeCopies(
  */
 export function receivedTable(table: RotationTable, existing?: RotationTable): RotationTable {
   if (!existing) return { ...table, source: 'imported' };
-  const { forbiddenPairs } = table.rules.forbiddenPairs.length > 0 ? table.rules : existing.rules;
+  const { forbiddenPairs } = hasPairs(table) ? table.rules : existing.rules;
   return { ...table, source: existing.source, rules: { ...table.rules, forbiddenPairs } };
 }
 

@@ -3,6 +3,10 @@ import type { ForbiddenPair, RotationTable } from './table';
 
 const keyOf = (pair: ForbiddenPair) => JSON.stringify([...pair].sort());
 
+export function hasPairs({ rules }: RotationTable): boolean {
+  return rules.forbiddenPairs.length > 0;
+}
+
 /** Those of `pairs` that `others` lacks, each once. It doesn't matter who is named first. */
 export function pairsNotIn(
   pairs: readonly ForbiddenPair[],

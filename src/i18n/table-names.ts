@@ -1,3 +1,4 @@
+import { possiblePlayers } from '../domain/drafts';
 import { peopleOf } from '../domain/line-up';
 import type { Member, Person } from '../domain/member';
 import { remembered } from '../domain/remember';
@@ -21,9 +22,8 @@ export function tableNames(
   members: readonly Member[],
   t: Strings,
 ): TableNames {
-  const people = peopleOf(table);
-  const listed = table.source === 'local' ? members : people;
-  return rememberedNames(t)(listed)(people);
+  const listed = possiblePlayers(table, members);
+  return rememberedNames(t)(listed)(peopleOf(table));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { hasPairs } from '../../domain/pairs';
 import type { RotationTable } from '../../domain/table';
 import { safeFileName } from '../../formats/file-name';
 import { describeExportRefusal } from '../../formats/files/describe-refusal';
@@ -31,7 +32,7 @@ export function useTableSharing(table: RotationTable) {
   }
 
   async function shareTableFile() {
-    const audience = table.rules.forbiddenPairs.length > 0 ? await askAudience() : 'families';
+    const audience = hasPairs(table) ? await askAudience() : 'families';
     if (!audience) return;
     const file = writeTableFile(table, audience, device.now());
     if (file.ok) await share(() => device.shareFile({ kind: 'table', name, text: file.text }));

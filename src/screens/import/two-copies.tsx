@@ -1,4 +1,5 @@
 import { isNewer, pairsDroppedBy } from '../../domain/merge';
+import { hasPairs } from '../../domain/pairs';
 import type { RotationTable } from '../../domain/table';
 import { Badge } from '../../ui/badge';
 import { Section } from '../../ui/card';
@@ -7,8 +8,6 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useStrings } from '../../ui/use-strings';
-
-const hasPairs = (table: RotationTable) => table.rules.forbiddenPairs.length > 0;
 
 /** What it takes to choose between Replace and Keep both. */
 export function TwoCopies({ onPhone, inFile }: Record<'onPhone' | 'inFile', RotationTable>) {
